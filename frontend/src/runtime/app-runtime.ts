@@ -1,0 +1,31 @@
+import type {
+  DriveStore,
+  LocationAccessStore,
+  MonitoringStore,
+} from '@/features/drive/types/drive.types';
+import type { OnboardingStore } from '@/features/onboarding/types/onboarding.types';
+import type { PremiumStore } from '@/features/premium/types/premium.types';
+import type { RecordsStore } from '@/features/records/types/records.types';
+import type { DatabaseStore } from '@/features/sections/types/database.types';
+import type { SettingsStore } from '@/features/settings/types/settings.types';
+import type { Language } from '@/i18n/language';
+import type { ScreenService } from '@/services/app-services';
+import type { ReadableStore } from '@/state/readable-store';
+import type { ThemeMode } from '@/theme/palettes';
+
+/** The running app without its screens. Voice and the car display need nothing else. */
+export interface AppRuntime {
+  settings: SettingsStore;
+  database: DatabaseStore;
+  records: RecordsStore;
+  locationAccess: LocationAccessStore;
+  monitoring: MonitoringStore;
+  drive: DriveStore;
+  onboarding: OnboardingStore;
+  premium: PremiumStore;
+  language: ReadableStore<{ language: Language }>;
+  theme: ReadableStore<{ mode: ThemeMode }>;
+  /** Speaks a sample phrase, also with voice off. Resolves to whether speech worked. */
+  speakTestPhrase: () => Promise<boolean>;
+  screen: ScreenService;
+}
