@@ -9,6 +9,12 @@ export interface DriverProfile {
   isRaining: boolean;
 }
 
+export const DEFAULT_DRIVER_PROFILE: DriverProfile = {
+  vehicleClass: 'car',
+  isNewDriver: false,
+  isRaining: false,
+};
+
 export type LimitReason = 'section' | keyof typeof DRIVER_LIMITS_KMH;
 
 export interface EffectiveLimit {
