@@ -1,0 +1,53 @@
+import { sectionsPayloadSchema, type SectionsPayload } from '@tratta/core';
+import type { AxiosInstance } from 'axios';
+
+const REQUEST_DEADLINE_MS = 25_000;
+const MAX_BODY_BYTES = 5_000_000;
+
+export type SectionsResponse =
+  { status: 'notModified' } | { status: 'modified'; payload: SectionsPayload; etag: string };
+
+interface SectionsRequest {
+  /** The stored database's etag, or an empty string for an unconditional request. */
+  etag: string;
+  /** Receives a fraction in [0, 1], or `null` when the total size is unknown. */
+  onProgress: (progress: number | null) => void;
+}
+
+function parsePayload(body: ArrayBuffer): SectionsPayload {
+  if (body.byteLength > MAX_BODY_BYTES) {
+    throw new Error(`body must be at most ${MAX_BODY_BYTES} bytes, received ${body.byteLength}`);
+  }
+  return sectionsPayloadSchema.parse(JSON.parse(new TextDecoder().decode(body)));
+}
+
+/** Sends `GET /sections`. Rejects on a network error, the deadline, or an invalid response. */
+export async function fetchSections(
+  apiClient: AxiosInstance,
+  { etag, onProgress }: SectionsRequest,
+): Promise<SectionsResponse> {
+  // On a phone axios ignores `maxContentLength`, and on iOS its `timeout` is only an idle timeout.
+  const controller = new AbortController();
+  const deadlineTimer = setTimeout(() => controller.abort(), REQUEST_DEADLINE_MS);
+  try {
+    const response = await apiClient.get<ArrayBuffer>('/sections', {
+      headers: etag ? { 'If-None-Match': etag } : {},
+      // Android reports no progress for a text or JSON response.
+      responseType: 'arraybuffer',
+      signal: controller.signal,
+      validateStatus: (status) => status === 200 || (status === 304 && etag !== ''),
+      onDownloadProgress: ({ loaded, progress }) => {
+        if (loaded > MAX_BODY_BYTES) controller.abort();
+        else onProgress(progress ?? null);
+      },
+    });
+    if (response.status === 304) return { status: 'notModified' };
+    return {
+      status: 'modified',
+      payload: parsePayload(response.data),
+      etag: String(response.headers.etag ?? ''),
+    };
+  } finally {
+    clearTimeout(deadlineTimer);
+  }
+}
