@@ -1,0 +1,2 @@
+export { loadSectionsPayload } from './dataset/load-sections-payload';
+export { createServer } from './server/create-server';
