@@ -4,6 +4,8 @@ export type Seed = number | string;
 
 export interface Random {
   sampleUniform: (min: number, max: number) => number;
+  /** Both bounds are inclusive. */
+  sampleInteger: (min: number, max: number) => number;
   /** Samples a normal distribution with mean 0. */
   sampleNormal: (standardDeviation: number) => number;
   sampleBoolean: (probability: number) => boolean;
@@ -13,6 +15,7 @@ export function createRandom(seed: Seed): Random {
   const generateFraction = Alea(seed);
   return {
     sampleUniform: (min, max) => min + (max - min) * generateFraction(),
+    sampleInteger: (min, max) => min + Math.floor((max - min + 1) * generateFraction()),
     // Box-Muller transform.
     sampleNormal: (standardDeviation) =>
       standardDeviation *

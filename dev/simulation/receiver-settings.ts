@@ -28,3 +28,5 @@ export const RECEIVER_SETTINGS = {
 } satisfies Record<string, ReceiverSettings>;
 
 export type ReceiverName = keyof typeof RECEIVER_SETTINGS;
+
+export const RECEIVER_NAMES = Object.keys(RECEIVER_SETTINGS) as ReceiverName[];

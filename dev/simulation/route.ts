@@ -92,16 +92,21 @@ export function getRoutePose(route: Route, distanceM: number, laneOffsetM = 0): 
   return { lat, lon, headingDeg };
 }
 
-function shiftInterval<T extends Interval>(interval: T, shiftM: number): T {
-  return { ...interval, startM: interval.startM + shiftM, endM: interval.endM + shiftM };
+function shiftSections(route: Route, shiftM: number): RouteSection[] {
+  return route.sections.map(({ section, startM, endM }) => ({
+    section,
+    startM: startM + shiftM,
+    endM: endM + shiftM,
+  }));
 }
 
 /** Returns the part of a route without ramps from `startM` to `endM`, measured from `startM`. */
 export function sliceRoute(route: Route, startM: number, endM: number): Route {
+  const polyline = createPolyline(slicePolyline(route, startM, endM));
   return {
-    ...createPolyline(slicePolyline(route, startM, endM)),
-    sections: route.sections.map((section) => shiftInterval(section, -startM)),
-    motorway: { startM: 0, endM: endM - startM },
+    ...polyline,
+    sections: shiftSections(route, -startM),
+    motorway: { startM: 0, endM: polyline.lengthM },
   };
 }
 
@@ -115,7 +120,7 @@ export function prependEntryRamp(route: Route): Route {
   const rampLengthM = polyline.lengthM - route.lengthM;
   return {
     ...polyline,
-    sections: route.sections.map((section) => shiftInterval(section, rampLengthM)),
-    motorway: shiftInterval(route.motorway, rampLengthM),
+    sections: shiftSections(route, rampLengthM),
+    motorway: { startM: rampLengthM, endM: polyline.lengthM },
   };
 }

@@ -49,6 +49,16 @@ export function findCarriagewaySections(sections: Section[], sectionId: string):
   return isKmAscending ? sortedByKm : sortedByKm.reverse();
 }
 
+/** Returns the sections on the other carriageway of the road or branch that `section` is on. */
+export function findOncomingSections(sections: Section[], section: Section): Section[] {
+  return sections.filter(
+    (other) =>
+      other.direction !== section.direction &&
+      getCarriagewayId(other).replace(other.direction, section.direction) ===
+        getCarriagewayId(section),
+  );
+}
+
 /** Returns the sections of a drive from Milan to Rome, in driving order. */
 export function findMilanToRomeSections(sections: Section[]): Section[] {
   return MILAN_TO_ROME_LEGS.flatMap(([firstId, lastId]) =>
