@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
 import { describeError, InputError } from './input-error';
 
-const MAX_FILE_SIZE_BYTES = 50_000_000;
+export const MAX_INPUT_SIZE_BYTES = 50_000_000;
 
 /** npm runs a script in the package directory and passes the caller's directory as INIT_CWD. */
 export function resolveUserPath(path: string): string {
@@ -14,8 +14,8 @@ export function resolveUserPath(path: string): string {
 export function readTextFile(filePath: string): string {
   try {
     const sizeBytes = statSync(filePath).size;
-    if (sizeBytes > MAX_FILE_SIZE_BYTES) {
-      throw new Error(`size must be at most ${MAX_FILE_SIZE_BYTES} bytes, received ${sizeBytes}`);
+    if (sizeBytes > MAX_INPUT_SIZE_BYTES) {
+      throw new Error(`size must be at most ${MAX_INPUT_SIZE_BYTES} bytes, received ${sizeBytes}`);
     }
     return new TextDecoder().decode(readFileSync(filePath));
   } catch (error) {
