@@ -1,9 +1,13 @@
+export type { EngineContext, EngineInput, EngineState } from './engine/engine.types';
+export { INITIAL_ENGINE_STATE, reduceEngine } from './engine/reducer';
 export type * from './engine/run-event.types';
+export { selectSnapshot } from './engine/snapshot';
 export type * from './engine/snapshot.types';
-export * from './figures/effective-limit';
-export type * from './fixes/fix';
-export * from './sections/section';
 export { DEFAULT_MARGIN_KMH } from './figures/average';
+export * from './figures/effective-limit';
 export { calculateAllowedTimeS } from './figures/target';
 export { convertKmhToMps, convertMpsToKmh, MS_PER_S } from './figures/units';
+export type * from './fixes/fix';
 export { calculatePathLengthM } from './geometry/path-length';
+export * from './sections/section';
+export { createSectionIndex, type SectionIndex } from './sections/section-index';

@@ -9,3 +9,8 @@ export function convertKmhToMps(speedKmh: number): number {
 export function convertMpsToKmh(speedMps: number): number {
   return speedMps * KMH_PER_MPS;
 }
+
+/** Returns a negative duration when `toMs` precedes `fromMs`. */
+export function calculateDurationS(fromMs: number, toMs: number): number {
+  return (toMs - fromMs) / MS_PER_S;
+}

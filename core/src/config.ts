@@ -1,0 +1,80 @@
+/** Every threshold of the engine. docs/engine.md explains the rules that use them. */
+export const ENGINE_CONFIG = {
+  fix: {
+    maxAccuracyM: 50,
+    /** Used for a fix that reports no accuracy. */
+    defaultAccuracyM: 5,
+    /** Position error accepted between two fixes, in addition to their reported accuracies. */
+    positionToleranceM: 10,
+    maxSpeedMps: 100,
+    maxAccelerationMps2: 4,
+    /** Largest angle between a fix's heading and the bearing to the next fix. */
+    maxTurnDeg: 60,
+    /** This many rejected fixes that agree with each other replace the last accepted one. */
+    recoveryFixCount: 5,
+    /** A fix this far ahead of the ticks, with no distance to match, has a suspect timestamp. */
+    maxClockLeadS: 12,
+    /** An older fix indicates a clock change, not a late delivery. */
+    maxDeliveryDelayS: 600,
+  },
+  motion: {
+    /** An unreported speed or heading is derived from the displacement over this period. */
+    windowS: 5,
+    /** A shorter displacement is dominated by position noise. */
+    minDisplacementM: 25,
+    standstillSpeedMps: 1,
+  },
+  gap: {
+    /** A longer interval between fixes is a GPS gap. One fix every 5 s is not. */
+    thresholdS: 6,
+    maxExtrapolationS: 120,
+    /** Distance past the end gantry at which a run ends without a fix near that gantry. */
+    overrunM: 300,
+    /** No entry is inferred across a longer gap, since the route taken is unknown. */
+    maxEntryGapS: 3600,
+    /** Largest ratio of road distance to straight-line distance across a gap. */
+    maxDetourRatio: 2,
+  },
+  gantry: {
+    radiusM: 60,
+    /** Absorbs the rounding of coordinates. */
+    toleranceM: 0.5,
+    /** A section may start this far before the end of the preceding one. */
+    maxOverlapM: 300,
+    /** Tightest curve assumed for the road outside the sections, which the database lacks. */
+    minCurveRadiusM: 300,
+  },
+  run: {
+    minEntrySpeedKmh: 20,
+    maxEntryAngleDeg: 45,
+    /** A heading further than this from the path's belongs to the opposite carriageway. */
+    oppositeAngleDeg: 110,
+    joinRadiusM: 40,
+    offRouteDistanceM: 150,
+    offRouteTimeoutS: 30,
+    /** Distance over which the integrated speed converges to the projected position. */
+    smoothingDistanceM: 600,
+    maxSmoothingErrorM: 8,
+  },
+  upcoming: {
+    searchRadiusM: 20_000,
+    approachDistanceM: 2000,
+    /** A section is selected within the first angle and kept within the second. */
+    selectAngleDeg: 45,
+    keepAngleDeg: 90,
+    keepTimeoutS: 8,
+  },
+  display: {
+    averageDelayS: 10,
+    outcomeDurationS: 10,
+    /** An event that is detected later than this is not announced. */
+    staleEventS: 20,
+  },
+  target: {
+    minKmh: 60,
+    stepKmh: 5,
+    riseDelayS: 4,
+    /** Within this distance of the end, the formula divides two values that approach zero. */
+    endZoneM: 300,
+  },
+} as const;

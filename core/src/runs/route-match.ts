@@ -1,0 +1,51 @@
+import { ENGINE_CONFIG } from '../config';
+import type { Fix } from '../fixes/fix';
+import { isAboveEntrySpeed } from '../fixes/motion';
+import { calculateCurveAllowanceM, measureGantryOffset } from '../geometry/gantry';
+import { isWithinAngle, measureDisplacement, type Pose } from '../geometry/planar';
+import type { Projection } from '../geometry/projection';
+import type { SectionGeometry } from '../geometry/section-geometry';
+
+const { radiusM, toleranceM } = ENGINE_CONFIG.gantry;
+const { maxEntryAngleDeg, oppositeAngleDeg, offRouteDistanceM } = ENGINE_CONFIG.run;
+
+export function isOpposite(pose: Pose, bearingDeg: number): boolean {
+  return !isWithinAngle(pose.headingDeg, bearingDeg, oppositeAngleDeg);
+}
+
+/** A slow vehicle is on the route in any direction, as it is in a service area. */
+export function isOnRoute(projection: Projection, fix: Fix): boolean {
+  return (
+    projection.distanceFromPathM <= offRouteDistanceM &&
+    !(isAboveEntrySpeed(fix) && isOpposite(fix, projection.bearingDeg))
+  );
+}
+
+/** True when the fix is within `maxDistanceM` of the path, with an entry's speed and heading. */
+export function isDrivingAlongPath(
+  projection: Projection,
+  fix: Fix,
+  maxDistanceM: number,
+): boolean {
+  return (
+    projection.distanceFromPathM <= maxDistanceM &&
+    isAboveEntrySpeed(fix) &&
+    fix.headingDeg !== null &&
+    isWithinAngle(fix.headingDeg, projection.bearingDeg, maxEntryAngleDeg)
+  );
+}
+
+/** True when the fix is beyond the end gantry, on a road that can have led through it. */
+export function hasPassedEnd(
+  geometry: SectionGeometry,
+  projection: Projection,
+  previousFix: Fix,
+  fix: Fix,
+): boolean {
+  if (projection.offsetM < geometry.pathLengthM - toleranceM) return false;
+  const { alongM, lateralM } = measureGantryOffset(geometry.end, fix);
+  // A vehicle that misses the gantry's radius but stays in line with the path is not on a ramp.
+  const corridorM = alongM >= ENGINE_CONFIG.gap.overrunM ? offRouteDistanceM : radiusM;
+  const unobservedM = Math.min(alongM, measureDisplacement(previousFix, fix).distanceM);
+  return lateralM <= corridorM + calculateCurveAllowanceM(unobservedM);
+}

@@ -1,0 +1,47 @@
+import type { Fix } from '../fixes/fix';
+import type { PathPoint } from '../geometry/projection';
+import type { SectionGeometry } from '../geometry/section-geometry';
+
+export interface Crossing {
+  geometry: SectionGeometry;
+  timeMs: number;
+  /** True when it happened during a GPS gap. */
+  isEstimated: boolean;
+}
+
+/** The last fix that was on the route. Its offsets are negative after an extrapolated entry. */
+export interface RunAnchor extends PathPoint {
+  fix: Fix;
+  /** `offsetM` with the position noise removed. */
+  smoothedOffsetM: number;
+}
+
+/**
+ * The vehicle is on a section's path. `joined` missed the start gantry. `pending` crossed it, but
+ * has not yet had the speed and heading of an entry.
+ */
+export type Run = {
+  geometry: SectionGeometry;
+  anchor: RunAnchor;
+  offRouteSinceMs: number | null;
+} & (
+  | { state: 'joined' }
+  | { state: 'pending'; entry: Crossing }
+  | { state: 'inSection'; entry: Crossing }
+);
+
+export type TimedRun = Extract<Run, { state: 'inSection' }>;
+
+export interface Upcoming {
+  geometry: SectionGeometry;
+  /** Road distance from the last fix to the start gantry. */
+  distanceM: number;
+  /** When the start gantry was last ahead of the vehicle. */
+  lastAheadTimeMs: number;
+}
+
+/** Where the vehicle is, relative to the sections. */
+export interface Tracking {
+  run: Run | null;
+  upcoming: Upcoming | null;
+}
