@@ -12,6 +12,9 @@ import {
   stopLocationTask,
 } from './location-task';
 
+/** Android's dialog asks for network location, and declining it would also reject GPS updates. */
+const WATCHER_OPTIONS = { ...SAMPLING_OPTIONS, mayShowUserSettingsDialog: false };
+
 /** Keeps at most one source running: the task in `background` mode, the watcher otherwise. */
 export function createLocationUpdates(): Pick<LocationService, 'startUpdates' | 'stopUpdates'> {
   const mutex = new Mutex();
@@ -23,27 +26,16 @@ export function createLocationUpdates(): Pick<LocationService, 'startUpdates' | 
     if (fixes.length > 0) requestedOptions?.onFixes(fixes);
   }
 
-  async function startWatcher(): Promise<void> {
-    // The dialog asks for network location, and declining it would also reject GPS updates.
-    const options = { ...SAMPLING_OPTIONS, mayShowUserSettingsDialog: false };
-    watcher = await Location.watchPositionAsync(options, (location) => emitLocations([location]));
-  }
-
-  async function startBackgroundSource({ notification }: LocationUpdateOptions): Promise<void> {
-    try {
-      await startLocationTask(notification);
-    } catch {
-      // Android refuses without an active Activity, as after a launch from the car.
-      if (!(await isLocationTaskStarted())) await startWatcher();
-    }
-  }
-
   async function replaceSource(options: LocationUpdateOptions | null): Promise<void> {
     watcher?.remove();
     watcher = null;
-    if (options?.mode === 'background') return startBackgroundSource(options);
+    if (options?.mode === 'background') return startLocationTask(options.notification);
     await stopLocationTask();
-    if (options?.mode === 'foreground') await startWatcher();
+    if (options?.mode === 'foreground') {
+      watcher = await Location.watchPositionAsync(WATCHER_OPTIONS, (location) =>
+        emitLocations([location]),
+      );
+    }
   }
 
   function applyOptions(options: LocationUpdateOptions | null): Promise<void> {
@@ -51,16 +43,18 @@ export function createLocationUpdates(): Pick<LocationService, 'startUpdates' | 
     return mutex.runExclusive(() => replaceSource(options));
   }
 
+  /** Closing the app unregisters the task, but Android can keep the process for the next launch. */
+  async function restoreTask(): Promise<void> {
+    const options = requestedOptions;
+    if (options?.mode === 'background' && !(await isLocationTaskStarted()))
+      await replaceSource(options);
+  }
+
   setLocationTaskListener(emitLocations);
-
-  // A task registration outlives the process that made it.
+  // Stops a task that an earlier process left registered.
   applyOptions(null).catch(ignoreError);
-
-  // Android suspends the watcher when the Activity pauses, so the task replaces it when it can.
   AppState.addEventListener('change', (appState) => {
-    if (appState === 'active' && watcher && requestedOptions?.mode === 'background') {
-      applyOptions(requestedOptions).catch(ignoreError);
-    }
+    if (appState === 'active') mutex.runExclusive(restoreTask).catch(ignoreError);
   });
 
   return { startUpdates: applyOptions, stopUpdates: () => applyOptions(null) };
