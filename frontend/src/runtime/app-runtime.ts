@@ -7,11 +7,12 @@ import type { OnboardingStore } from '@/features/onboarding/types/onboarding.typ
 import type { PremiumStore } from '@/features/premium/types/premium.types';
 import type { RecordsStore } from '@/features/records/types/records.types';
 import type { DatabaseStore } from '@/features/sections/types/database.types';
-import type { SettingsStore } from '@/features/settings/types/settings.types';
-import type { Language } from '@/i18n/language';
+import type {
+  LanguageStore,
+  SettingsStore,
+  ThemeStore,
+} from '@/features/settings/types/settings.types';
 import type { ScreenService } from '@/services/app-services';
-import type { ReadableStore } from '@/state/readable-store';
-import type { ThemeMode } from '@/theme/palettes';
 
 /** The running app without its screens. Voice and the car display need nothing else. */
 export interface AppRuntime {
@@ -23,8 +24,8 @@ export interface AppRuntime {
   drive: DriveStore;
   onboarding: OnboardingStore;
   premium: PremiumStore;
-  language: ReadableStore<{ language: Language }>;
-  theme: ReadableStore<{ mode: ThemeMode }>;
+  language: LanguageStore;
+  theme: ThemeStore;
   /** Speaks a sample phrase, also with voice off. Resolves to whether speech worked. */
   speakTestPhrase: () => Promise<boolean>;
   screen: ScreenService;

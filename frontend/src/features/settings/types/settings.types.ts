@@ -16,6 +16,8 @@ export interface Settings {
   /** True once first run has passed its permission steps, whatever the user answered. */
   permissionsRequested: boolean;
   premium: boolean;
+  /** ISO start time of a purchase that can still complete, or `null`. */
+  purchaseStartedAt: string | null;
 }
 
 export interface SettingsState extends Settings {
@@ -27,3 +29,9 @@ export interface SettingsStore extends ReadableStore<SettingsState> {
   /** Applies `changes` at once, and stores every setting. Never rejects. */
   updateSettings: (changes: Partial<Settings>) => Promise<void>;
 }
+
+/** The language in use, with `auto` resolved. */
+export type LanguageStore = ReadableStore<{ language: Language }>;
+
+/** The theme in use, with `auto` resolved. */
+export type ThemeStore = ReadableStore<{ mode: ThemeMode }>;

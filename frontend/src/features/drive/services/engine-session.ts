@@ -1,0 +1,71 @@
+import {
+  INITIAL_ENGINE_STATE,
+  reduceEngine,
+  selectSnapshot,
+  type DriveSnapshot,
+  type EngineContext,
+  type EngineInput,
+  type Fix,
+  type RunEvent,
+} from '@tratta/core';
+import type { ClockService } from '@/services/app-services';
+import { createStopwatch } from '@/state/stopwatch';
+import { createReceiverClock } from './receiver-clock';
+
+/** A first fix that no other follows within this time can be a cached one, and is discarded. */
+const SECOND_FIX_TIMEOUT_MS = 10_000;
+/** A fix this much older than the newest of its batch arrived too late for an announcement. */
+const MAX_BATCH_DELAY_MS = 15_000;
+
+interface EngineSession {
+  processFixes: (fixes: Fix[]) => RunEvent[];
+  processTick: () => RunEvent[];
+  interruptRun: (reason: 'paused' | 'permissionLost') => RunEvent[];
+  getSnapshot: () => DriveSnapshot;
+}
+
+/** Holds the engine's state for one period of monitoring, and gives it receiver time only. */
+export function createEngineSession(
+  clock: ClockService,
+  getContext: () => EngineContext,
+): EngineSession {
+  const receiverClock = createReceiverClock(clock);
+  const fixStopwatch = createStopwatch(clock);
+  let engineState = INITIAL_ENGINE_STATE;
+
+  function dispatchInput(input: EngineInput): RunEvent[] {
+    const { state, events } = reduceEngine(engineState, input, getContext());
+    engineState = state;
+    return events;
+  }
+
+  function processFixes(fixes: Fix[]): RunEvent[] {
+    const sortedFixes = [...fixes].sort((first, second) => first.timeMs - second.timeMs);
+    const newestFix = sortedFixes.at(-1);
+    if (!newestFix) return [];
+    fixStopwatch.restart();
+    const { isDiscontinuous } = receiverClock.recordFixTime(newestFix.timeMs);
+    if (isDiscontinuous) engineState = INITIAL_ENGINE_STATE;
+
+    return sortedFixes.flatMap((fix) => {
+      const events = dispatchInput({ type: 'fix', fix });
+      const isLate = newestFix.timeMs - fix.timeMs > MAX_BATCH_DELAY_MS;
+      return isLate ? events.map((event) => ({ ...event, isStale: true })) : events;
+    });
+  }
+
+  function processTick(): RunEvent[] {
+    const timeMs = receiverClock.getTimeMs();
+    if (timeMs !== null) return dispatchInput({ type: 'tick', timeMs });
+    // Extrapolating from a cached fix would announce a section that the car is not in.
+    if (fixStopwatch.getElapsedMs() > SECOND_FIX_TIMEOUT_MS) engineState = INITIAL_ENGINE_STATE;
+    return [];
+  }
+
+  return {
+    processFixes,
+    processTick,
+    interruptRun: (reason) => dispatchInput({ type: 'interrupt', reason }),
+    getSnapshot: () => selectSnapshot(engineState, getContext()),
+  };
+}

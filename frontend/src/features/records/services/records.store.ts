@@ -1,0 +1,95 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import type { AppServices } from '@/services/app-services';
+import { getIsoTime } from '@/state/wall-time';
+import type {
+  RecordChanges,
+  RecordsState,
+  RecordsStore,
+  SectionIdentity,
+} from '../types/records.types';
+import { applyRecordChanges, mergeRecords } from './record-changes';
+import { createRecordsStorage } from './records.storage';
+
+export async function createRecordsStore(services: AppServices): Promise<RecordsStore> {
+  const storage = createRecordsStorage(services.files);
+  const storageMutex = new Mutex();
+  const store = createStore<RecordsState>(() => ({
+    records: new Map(),
+    isSaving: false,
+    storageError: null,
+  }));
+  /** Nothing is written until the stored records are in memory. */
+  let isLoaded = false;
+  let hasUnsavedChanges = false;
+
+  async function loadRecords(): Promise<void> {
+    const { data, error, hasOutdatedCopy } = await storage.loadDocument();
+    if (error) return store.setState({ storageError: error });
+    isLoaded = true;
+    // An outdated copy can still hold a deleted note.
+    hasUnsavedChanges ||= hasOutdatedCopy;
+    const records = mergeRecords(data ?? [], store.getState().records);
+    store.setState({ records, storageError: null });
+  }
+
+  async function saveRecords(): Promise<void> {
+    hasUnsavedChanges = false;
+    try {
+      await storage.saveDocument([...store.getState().records.values()]);
+      store.setState({ storageError: null });
+    } catch {
+      hasUnsavedChanges = true;
+      store.setState({ storageError: 'writeFailed' });
+    }
+  }
+
+  /** The first queued call saves every edit made so far, which leaves the others nothing to write. */
+  async function synchronizeStorage(): Promise<void> {
+    store.setState({ isSaving: true });
+    await storageMutex.runExclusive(async () => {
+      if (!isLoaded) await loadRecords();
+      if (isLoaded && hasUnsavedChanges) await saveRecords();
+    });
+    store.setState({ isSaving: storageMutex.isLocked() });
+  }
+
+  function updateRecord(section: SectionIdentity, changes: RecordChanges): Promise<void> {
+    const isoTime = getIsoTime(services.clock);
+    hasUnsavedChanges = true;
+    store.setState(({ records }) => ({
+      records: applyRecordChanges(records, section, changes, isoTime),
+      isSaving: true,
+    }));
+    return synchronizeStorage();
+  }
+
+  async function deleteRecords(deletedRecords: RecordsState['records']): Promise<void> {
+    await storage.deleteDocument();
+    isLoaded = true;
+    // An edit made after the request has replaced its record object, and is kept.
+    const laterEdits = [...store.getState().records].filter(
+      ([sectionId, record]) => record !== deletedRecords.get(sectionId),
+    );
+    hasUnsavedChanges = laterEdits.length > 0;
+    store.setState({ records: new Map(laterEdits), storageError: null });
+  }
+
+  async function deleteAllRecords(): Promise<boolean> {
+    const { records } = store.getState();
+    try {
+      await storageMutex.runExclusive(() => deleteRecords(records));
+      return true;
+    } catch {
+      return false;
+    } finally {
+      store.setState({ isSaving: storageMutex.isLocked() });
+    }
+  }
+
+  await synchronizeStorage();
+  services.lifecycle.subscribeToForeground(() => {
+    if (store.getState().storageError) void synchronizeStorage();
+  });
+  return { ...store, updateRecord, retrySave: synchronizeStorage, deleteAllRecords };
+}
