@@ -1,7 +1,7 @@
 export type { EngineContext, EngineInput, EngineState } from './engine/engine.types';
 export { INITIAL_ENGINE_STATE, reduceEngine } from './engine/reducer';
 export type * from './engine/run-event.types';
-export { selectSnapshot } from './engine/snapshot';
+export { selectClockOffsetMs, selectSnapshot } from './engine/snapshot';
 export type * from './engine/snapshot.types';
 export { DEFAULT_MARGIN_KMH } from './figures/average';
 export * from './figures/effective-limit';

@@ -35,6 +35,11 @@ export function selectSnapshot(state: EngineState, context: EngineContext): Driv
     : { ...receiver, state: 'idle', upcoming };
 }
 
+/** Returns the sum of the jumps of the receiver's clock that the engine has compensated. */
+export function selectClockOffsetMs(state: EngineState): number {
+  return state.filter.clockOffsetMs;
+}
+
 function selectReceiverFigures({ filter, timeMs }: EngineState): ReceiverFigures {
   const lastFix = getLastFix(filter);
   const gpsStatus = getGpsStatus(lastFix, timeMs);
