@@ -1,0 +1,66 @@
+const EN_DIRECTIONS = new Map([
+  ['north', 'Northbound'],
+  ['south', 'Southbound'],
+  ['east', 'Eastbound'],
+  ['west', 'Westbound'],
+]);
+
+const IT_DIRECTIONS = new Map([
+  ['north', 'Verso nord'],
+  ['south', 'Verso sud'],
+  ['east', 'Verso est'],
+  ['west', 'Verso ovest'],
+]);
+
+const en = {
+  appName: 'Tratta',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  retry: 'Retry',
+  kmh: 'km/h',
+  km: 'km',
+  limit: 'Limit',
+  length: 'Length',
+  favourite: 'Favourite',
+  muted: 'Muted',
+  positionUnverified: 'Position unverified',
+  positionUnverifiedDetail:
+    'The gantries may not be where Tratta shows them. Follow the road signs.',
+  followSigns: 'Follow the signs',
+  tabs: { Drive: 'Drive', Sections: 'Sections', Settings: 'Settings' },
+  /** A direction that is not a compass point is shown as the database gives it. */
+  formatDirection: (direction: string): string => EN_DIRECTIONS.get(direction) ?? direction,
+  describeSpeed: (speedKmh: number | null): string =>
+    speedKmh === null ? 'not available' : `${speedKmh} kilometres per hour`,
+  describeDistance: (km: string): string => `${km} kilometres`,
+  describeDuration: (minutes: number, seconds: number): string =>
+    `${minutes} ${minutes === 1 ? 'minute' : 'minutes'} ${seconds} ${seconds === 1 ? 'second' : 'seconds'}`,
+};
+
+const it: typeof en = {
+  appName: 'Tratta',
+  back: 'Indietro',
+  cancel: 'Annulla',
+  close: 'Chiudi',
+  retry: 'Riprova',
+  kmh: 'km/h',
+  km: 'km',
+  limit: 'Limite',
+  length: 'Lunghezza',
+  favourite: 'Preferita',
+  muted: 'Silenziata',
+  positionUnverified: 'Posizione non verificata',
+  positionUnverifiedDetail:
+    'I portali potrebbero non essere dove li mostra l’app. Segui la segnaletica.',
+  followSigns: 'Segui i cartelli',
+  tabs: { Drive: 'Guida', Sections: 'Tratte', Settings: 'Impostazioni' },
+  formatDirection: (direction) => IT_DIRECTIONS.get(direction) ?? direction,
+  describeSpeed: (speedKmh) =>
+    speedKmh === null ? 'non disponibile' : `${speedKmh} chilometri orari`,
+  describeDistance: (km) => `${km} chilometri`,
+  describeDuration: (minutes, seconds) =>
+    `${minutes} ${minutes === 1 ? 'minuto' : 'minuti'} e ${seconds} ${seconds === 1 ? 'secondo' : 'secondi'}`,
+};
+
+export const commonMessages = { en, it };
