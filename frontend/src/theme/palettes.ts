@@ -6,6 +6,7 @@ export type Tone = SpeedStatus | 'neutral';
 
 export interface ToneColors {
   text: string;
+  icon: string;
   arc: string;
   fill: string;
   border: string;
@@ -42,10 +43,28 @@ export const PALETTES: Record<ThemeMode, Palette> = {
     switchTrack: '#8494A8',
     scrim: '#081320A6',
     tones: {
-      neutral: { text: '#111827', arc: '#0072B5', fill: '#EDF5FF', border: '#BCD5F0' },
-      green: { text: '#0B6130', arc: '#16A34A', fill: '#F0FDF4', border: '#A7DDB9' },
-      amber: { text: '#A85400', arc: '#F59E0B', fill: '#FFF6DD', border: '#F3D48C' },
-      red: { text: '#B91C1C', arc: '#DC2626', fill: '#FEF2F2', border: '#F2B0B0' },
+      neutral: {
+        text: '#111827',
+        icon: '#0072B5',
+        arc: '#0072B5',
+        fill: '#EDF5FF',
+        border: '#BCD5F0',
+      },
+      green: {
+        text: '#0B6130',
+        icon: '#0B6130',
+        arc: '#16A34A',
+        fill: '#F0FDF4',
+        border: '#A7DDB9',
+      },
+      amber: {
+        text: '#A85400',
+        icon: '#A85400',
+        arc: '#F59E0B',
+        fill: '#FFF6DD',
+        border: '#F3D48C',
+      },
+      red: { text: '#B91C1C', icon: '#B91C1C', arc: '#DC2626', fill: '#FEF2F2', border: '#F2B0B0' },
     },
   },
   night: {
@@ -62,10 +81,28 @@ export const PALETTES: Record<ThemeMode, Palette> = {
     switchTrack: '#59728A',
     scrim: '#000000B8',
     tones: {
-      neutral: { text: '#F3F7FC', arc: '#50C7EF', fill: '#0B2540', border: '#19466F' },
-      green: { text: '#35D779', arc: '#35D779', fill: '#0B2A24', border: '#24664F' },
-      amber: { text: '#FFC247', arc: '#FFC247', fill: '#2E2614', border: '#6A5633' },
-      red: { text: '#FF7A83', arc: '#FF7A83', fill: '#36161E', border: '#724047' },
+      neutral: {
+        text: '#F3F7FC',
+        icon: '#50C7EF',
+        arc: '#50C7EF',
+        fill: '#0B2540',
+        border: '#19466F',
+      },
+      green: {
+        text: '#35D779',
+        icon: '#35D779',
+        arc: '#35D779',
+        fill: '#0B2A24',
+        border: '#24664F',
+      },
+      amber: {
+        text: '#FFC247',
+        icon: '#FFC247',
+        arc: '#FFC247',
+        fill: '#2E2614',
+        border: '#6A5633',
+      },
+      red: { text: '#FF7A83', icon: '#FF7A83', arc: '#FF7A83', fill: '#36161E', border: '#724047' },
     },
   },
 };
@@ -81,6 +118,6 @@ export const SIGN_COLORS = {
 export const HUD_COLORS = {
   background: '#000000',
   text: '#FFFFFF',
-  secondaryText: '#B8C2CC',
+  progress: '#2D6AF4',
   track: '#2A2F36',
 } as const;
