@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDriveLayout } from '../hooks/drive-layout.context';
+import { useStopReason } from '../hooks/use-stop-reason';
+import { DatabaseSummary } from './DatabaseSummary';
+import { DriveDetails } from './DriveDetails';
+import { DriveHeader } from './DriveHeader';
+import { DriveNotices } from './DriveNotices';
+import { SpeedGauge } from './SpeedGauge';
+import { StoppedPanel } from './StoppedPanel';
+
+export function DriveContent(): ReactElement {
+  const { isLandscape, gap } = useDriveLayout();
+  const stopReason = useStopReason();
+
+  if (stopReason) {
+    return (
+      <View style={[styles.column, { gap }]}>
+        <DriveHeader />
+        <DriveNotices />
+        <StoppedPanel reason={stopReason} />
+        <DatabaseSummary />
+      </View>
+    );
+  }
+
+  if (isLandscape) {
+    return (
+      <View style={[styles.row, { gap }]}>
+        <View style={[styles.column, { gap }]}>
+          <DriveNotices />
+          <SpeedGauge />
+        </View>
+        <View style={[styles.wideColumn, { gap }]}>
+          <DriveHeader />
+          <DriveDetails />
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.column, { gap }]}>
+      <DriveHeader />
+      <DriveNotices />
+      <SpeedGauge />
+      <DriveDetails />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
+  wideColumn: { flex: 1.2, minWidth: 260 },
+});

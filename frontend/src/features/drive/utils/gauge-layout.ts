@@ -1,0 +1,38 @@
+import type { Size } from '@/hooks/use-measured-size';
+import { MIN_TOUCH_SIZE, SPACING, THREE_DIGIT_WIDTH_EM } from '@/theme/tokens';
+
+/** The arc's height as a fraction of its diameter. */
+export const ARC_HEIGHT_RATIO = 0.78;
+
+const ARC_WIDTH_RATIO = 0.9;
+const FONT_TO_DIAMETER_RATIO = 0.365;
+const MIN_ARC_DIAMETER = 215;
+const MIN_FONT_SIZE = 44;
+
+/** The status line and the card's padding. */
+const STATUS_HEIGHT = 60;
+
+/** The label above the figure and the unit below it. */
+const CAPTIONS_HEIGHT = 26;
+
+interface GaugeLayout {
+  /** `null` when the card is too small for the arc: the figure then takes its space. */
+  arcDiameter: number | null;
+  fontSize: number;
+}
+
+export function calculateGaugeLayout({ width, height }: Size, textScale: number): GaugeLayout {
+  const availableHeight = height - STATUS_HEIGHT * textScale;
+  const arcDiameter = Math.min(width * ARC_WIDTH_RATIO, availableHeight / ARC_HEIGHT_RATIO);
+  if (arcDiameter >= MIN_ARC_DIAMETER) {
+    return { arcDiameter, fontSize: arcDiameter * FONT_TO_DIAMETER_RATIO };
+  }
+
+  // In a wide card the figure is level with the two corner buttons.
+  const sideMargin = SPACING.medium + (width > height ? MIN_TOUCH_SIZE : 0);
+  const fontSize = Math.min(
+    (width - 2 * sideMargin) / THREE_DIGIT_WIDTH_EM,
+    availableHeight - CAPTIONS_HEIGHT,
+  );
+  return { arcDiameter: null, fontSize: Math.max(MIN_FONT_SIZE, fontSize) };
+}

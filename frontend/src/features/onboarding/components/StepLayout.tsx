@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { FeatureList } from '@/components/ui/FeatureList';
+import { Screen } from '@/components/ui/Screen';
+import { useFrameLayout } from '@/hooks/use-frame-layout';
+import { useI18n } from '@/i18n/use-i18n';
+import { usePalette } from '@/theme/theme.context';
+import { SPACING } from '@/theme/tokens';
+import { ONBOARDING_STEPS, type OnboardingStep } from '../types/onboarding.types';
+import { getStepItems } from '../utils/step-items';
+
+interface StepLayoutProps {
+  step: OnboardingStep;
+  illustration: ReactNode;
+  /** Replaces the step's own title. */
+  title?: string;
+  /** The button or progress bar at the bottom. */
+  children: ReactNode;
+}
+
+export function StepLayout({ step, illustration, title, children }: StepLayoutProps): ReactElement {
+  const palette = usePalette();
+  const { messages } = useI18n();
+  const { isShort, isLandscape, hasLargeText } = useFrameLayout();
+  const hasColumns = isShort && isLandscape && !hasLargeText;
+  const widthStyle = [styles.section, !hasColumns && styles.narrow];
+
+  return (
+    <Screen>
+      <View style={[widthStyle, styles.header]}>
+        <AppText variant="subheading">{messages.common.appName}</AppText>
+        <AppText variant="caption" isSecondary>
+          {messages.onboarding.formatStep(
+            ONBOARDING_STEPS.indexOf(step) + 1,
+            ONBOARDING_STEPS.length,
+          )}
+        </AppText>
+      </View>
+      <ScrollView
+        key={step}
+        alwaysBounceVertical={false}
+        contentContainerStyle={[widthStyle, styles.content, hasColumns && styles.columns]}
+      >
+        <View style={[styles.introduction, hasColumns && styles.firstColumn]}>
+          {(!isShort || hasColumns) && <View style={styles.illustration}>{illustration}</View>}
+          <AppText variant="strong" color={palette.accent}>
+            {messages.onboarding[step].label}
+          </AppText>
+          <AppText role="heading" aria-live="polite" variant={isShort ? 'heading' : 'title'}>
+            {title ?? messages.onboarding[step].title}
+          </AppText>
+        </View>
+        <View style={hasColumns && styles.secondColumn}>
+          <FeatureList items={getStepItems(step, messages)} />
+        </View>
+      </ScrollView>
+      <View style={[widthStyle, styles.footer]}>{children}</View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { width: '100%', alignSelf: 'center', paddingHorizontal: SPACING.large },
+  narrow: { maxWidth: 520 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: SPACING.medium,
+  },
+  content: { flexGrow: 1, justifyContent: 'center', gap: 20, paddingVertical: SPACING.small },
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  firstColumn: { flex: 2 },
+  secondColumn: { flex: 3 },
+  introduction: { gap: SPACING.tight },
+  illustration: { marginBottom: SPACING.gutter },
+  footer: { gap: SPACING.small, paddingVertical: SPACING.medium },
+});

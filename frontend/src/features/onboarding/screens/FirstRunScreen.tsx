@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { AppMark } from '@/components/ui/AppMark';
+import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/IconTile';
+import { useI18n } from '@/i18n/use-i18n';
+import { useRuntime } from '@/runtime/runtime.context';
+import { DownloadStep } from '../components/DownloadStep';
+import { StepLayout } from '../components/StepLayout';
+import type { OnboardingStep } from '../types/onboarding.types';
+
+const ILLUSTRATIONS = {
+  disclaimer: <AppMark size={72} />,
+  foregroundPermission: <IconTile icon="navigate" />,
+  backgroundPermission: <IconTile icon="layers" />,
+};
+
+/** A permission step has one neutral button and no skip, as App Review requires. */
+export function FirstRunScreen({ step }: { step: OnboardingStep }): ReactElement {
+  const { messages } = useI18n();
+  const { onboarding } = useRuntime();
+  const isBusy = useStore(onboarding, (state) => state.isBusy);
+
+  if (step === 'download') return <DownloadStep />;
+
+  return (
+    <StepLayout step={step} illustration={ILLUSTRATIONS[step]}>
+      <Button
+        label={step === 'disclaimer' ? messages.onboarding.accept : messages.onboarding.continue}
+        isBusy={isBusy}
+        onPress={() => void onboarding.completeStep()}
+      />
+    </StepLayout>
+  );
+}
