@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useI18n } from '@/i18n/use-i18n';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useCloseScreen } from '@/navigation/use-close-screen';
+import { useRuntime } from '@/runtime/runtime.context';
+import { DeleteConfirmation } from '../components/DeleteConfirmation';
+
+export function DeleteNoteSheet({ route }: RootScreenProps<'DeleteNote'>): ReactElement {
+  const { messages } = useI18n();
+  const { records } = useRuntime();
+  const closeScreen = useCloseScreen();
+
+  function deleteNote(): void {
+    // The note editor below this sheet reports a failed write.
+    void records.updateRecord(route.params, { note: '' });
+    closeScreen();
+  }
+
+  return <DeleteConfirmation {...messages.records.deleteNotePrompt} onConfirm={deleteNote} />;
+}
