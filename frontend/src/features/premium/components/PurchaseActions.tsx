@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '@/components/ui/Button';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
+import { Notice } from '@/components/ui/Notice';
+import { useI18n } from '@/i18n/use-i18n';
+import { useRuntime } from '@/runtime/runtime.context';
+import { TRANSACTION_TONES } from '../utils/transaction-tones';
+
+const TONE_ICONS = {
+  green: 'checkmark-circle',
+  amber: 'time-outline',
+  neutral: 'information-circle-outline',
+  red: 'alert-circle-outline',
+} as const;
+
+function PurchaseNotice(): ReactElement | null {
+  const { messages } = useI18n();
+  const { price, transaction } = useStore(useRuntime().premium);
+  const tone = TRANSACTION_TONES[transaction];
+
+  if (transaction !== 'idle' && tone) {
+    return (
+      <Notice
+        icon={TONE_ICONS[tone]}
+        tone={tone}
+        title={messages.premium.transaction[transaction]}
+      />
+    );
+  }
+  if (price.status === 'unavailable') {
+    return (
+      <Notice icon="cloud-offline-outline" tone="amber" title={messages.premium.storeUnavailable} />
+    );
+  }
+  return null;
+}
+
+function BuyButton(): ReactElement {
+  const { messages } = useI18n();
+  const { premium } = useRuntime();
+  const { price, transaction } = useStore(premium);
+
+  if (transaction === 'buying')
+    return <Button label={messages.premium.transaction.buying} isBusy />;
+  switch (price.status) {
+    case 'loading':
+      return <Button label={messages.premium.loadingPrice} isBusy />;
+    case 'unavailable':
+      return <Button label={messages.common.retry} onPress={() => void premium.loadPrice()} />;
+    case 'loaded':
+      return (
+        <Button
+          label={messages.premium.formatBuy(price.price)}
+          isDisabled={transaction === 'restoring'}
+          onPress={() => void premium.buyPremium()}
+        />
+      );
+  }
+}
+
+export function PurchaseActions(): ReactElement {
+  const { messages } = useI18n();
+  const { premium } = useRuntime();
+  const transaction = useStore(premium, (state) => state.transaction);
+  const isRestoring = transaction === 'restoring';
+
+  return (
+    <>
+      <PurchaseNotice />
+      <ButtonGroup>
+        <BuyButton />
+        <Button
+          variant="text"
+          label={isRestoring ? messages.premium.transaction.restoring : messages.premium.restore}
+          isBusy={isRestoring}
+          isDisabled={transaction === 'buying'}
+          onPress={() => void premium.restorePurchases()}
+        />
+      </ButtonGroup>
+    </>
+  );
+}
