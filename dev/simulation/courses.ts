@@ -75,6 +75,18 @@ function createRouteWithoutSections(positions: Position[]): Route {
   return { ...polyline, sections: [], motorway: { startM: 0, endM: polyline.lengthM } };
 }
 
+/** Drives all of `chain`, which is in driving order. */
+export function createChainCourse(sections: Section[], chain: Section[]): Course {
+  const oncomingSections = new Set(
+    chain.flatMap((section) => findOncomingSections(sections, section)),
+  );
+  return {
+    route: createRoute(chain),
+    listedSections: sections,
+    oncomingSections: [...oncomingSections],
+  };
+}
+
 export function createSectionCourse(sections: Section[], section: Section): Course {
   return createMotorwayCourse(sections, section, section);
 }
