@@ -18,12 +18,20 @@ export type DocumentCopy<Data> =
 const versionSchema = z.object({ formatVersion: z.int() });
 const envelopeSchema = versionSchema.extend({ sequence: z.int(), data: z.unknown() });
 
+/** A write that stops inside a multi-byte character leaves a file that iOS cannot read as text. */
+function escapeNonAscii(json: string): string {
+  return json.replace(
+    /[\u0080-\uffff]/g,
+    (codeUnit) => `\\u${codeUnit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 export function serializeCopy<Data>(
   { formatVersion }: DocumentFormat<Data>,
   sequence: number,
   data: Data,
 ): string {
-  return JSON.stringify({ formatVersion, sequence, data });
+  return escapeNonAscii(JSON.stringify({ formatVersion, sequence, data }));
 }
 
 export function parseCopy<Data>(

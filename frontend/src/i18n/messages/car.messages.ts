@@ -1,6 +1,5 @@
 // Both car platforms forbid text that tells the driver to use the phone.
 const en = {
-  title: 'Tratta',
   status: 'Status',
   muteVoice: 'Mute voice',
   voiceOn: 'Voice on',
@@ -8,21 +7,12 @@ const en = {
   sectionMuted: 'Section muted',
   noDatabase: 'Sections not downloaded yet',
   setupIncomplete: 'Setup not finished',
-  preciseLocationOff: 'Precise location is off',
   estimated: 'Estimated',
-  closeToLimit: 'Close to the limit',
   overLimit: 'Over the limit',
-  joined: 'Joined mid-section',
-  sectionEnded: 'Section ended',
-  sectionLeft: 'Left the section',
-  limit: (limitKmh: number): string => `Limit ${limitKmh}`,
-  nextSection: (distance: string): string => `Next section in ${distance}`,
-  sectionStarts: (distance: string): string => `Section starts in ${distance}`,
-  previousAverage: (averageKmh: number): string => `Previous average ${averageKmh}`,
+  formatPreviousAverage: (averageKmh: number): string => `Previous average ${averageKmh}`,
 };
 
 const it: typeof en = {
-  title: 'Tratta',
   status: 'Stato',
   muteVoice: 'Silenzia voce',
   voiceOn: 'Voce attiva',
@@ -30,17 +20,9 @@ const it: typeof en = {
   sectionMuted: 'Tratta silenziata',
   noDatabase: 'Tratte non ancora scaricate',
   setupIncomplete: 'Configurazione non completata',
-  preciseLocationOff: 'Posizione esatta disattivata',
   estimated: 'Stima',
-  closeToLimit: 'Vicino al limite',
   overLimit: 'Oltre il limite',
-  joined: 'Ingresso a tratta iniziata',
-  sectionEnded: 'Fine tratta',
-  sectionLeft: 'Hai lasciato la tratta',
-  limit: (limitKmh) => `Limite ${limitKmh}`,
-  nextSection: (distance) => `Prossima tratta tra ${distance}`,
-  sectionStarts: (distance) => `Inizio tratta tra ${distance}`,
-  previousAverage: (averageKmh) => `Media precedente ${averageKmh}`,
+  formatPreviousAverage: (averageKmh) => `Media precedente ${averageKmh}`,
 };
 
 export const carMessages = { en, it };

@@ -31,7 +31,7 @@ function selectVoiceStatus(stores: CarDisplayDependencies): CarPanelState['voice
   return isSectionMuted ? 'sectionMuted' : 'voiceOn';
 }
 
-function selectPanelState(stores: CarDisplayDependencies): Omit<CarPanelState, 'titleLanguage'> {
+function selectPanelState(stores: CarDisplayDependencies): CarPanelState {
   return {
     snapshot: stores.drive.getState().snapshot,
     monitoringStatus: stores.monitoring.getState().status,
@@ -54,7 +54,7 @@ function startPanelUpdates(
   let shownTriggers: (string | null)[] = [];
 
   function updatePanel(): void {
-    const panel = buildCarPanel({ ...selectPanelState(stores), titleLanguage });
+    const panel = buildCarPanel(selectPanelState(stores), titleLanguage);
     const values = panel.rows.map((row) => row.value);
     // Entry, exit and mute change one of these, and bypass the refresh interval.
     const triggers = [selectRunSectionId(stores), selectVoiceStatus(stores)];

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { DatabaseStore } from '@/features/sections/types/database.types';
 import type { SettingsStore } from '@/features/settings/types/settings.types';
 import type { ClockService } from '@/services/app-services';
-import { getIsoTime, isWithinPeriod } from '@/state/wall-time';
+import { createStopwatch } from '@/state/stopwatch';
 import type { DriveState, DriveStore, MonitoringStatus } from '../types/drive.types';
 import { createEngineSession } from './engine-session';
 import { isBlockedByAccess } from './monitoring-status';
@@ -27,10 +27,11 @@ export function createDriveStore(
   { settings, database }: { settings: SettingsStore; database: DatabaseStore },
 ): DriveController {
   const eventListeners: ((event: RunEvent) => void)[] = [];
+  const suspensionStopwatch = createStopwatch(clock);
   let index = createSectionIndex(database.getState().database?.sections ?? []);
   let isRaining = false;
   let position: DriveState['position'] = null;
-  let suspendedAt: string | null = null;
+  let isSuspended = false;
   let session = createEngineSession(clock, getContext);
   const store = createStore<DriveState>(selectState);
 
@@ -59,17 +60,15 @@ export function createDriveStore(
   }
 
   function startDrive(): void {
-    if (!isWithinPeriod(clock, suspendedAt, MAX_SUSPENSION_MS)) {
-      session = createEngineSession(clock, getContext);
-      if (suspendedAt !== null) isRaining = false;
-    }
-    suspendedAt = null;
+    const hasExpired = isSuspended && suspensionStopwatch.getElapsedMs() >= MAX_SUSPENSION_MS;
+    if (hasExpired) isRaining = false;
+    if (hasExpired || !isSuspended) session = createEngineSession(clock, getContext);
     processTick();
   }
 
   function stopDrive(status: InactiveStatus): void {
-    suspendedAt = status === 'suspended' ? getIsoTime(clock) : null;
-    if (status === 'suspended') return;
+    isSuspended = status === 'suspended';
+    if (isSuspended) return suspensionStopwatch.restart();
     isRaining = false;
     publishState(session.interruptRun(isBlockedByAccess(status) ? 'permissionLost' : 'paused'));
   }

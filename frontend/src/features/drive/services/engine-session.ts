@@ -44,12 +44,15 @@ export function createEngineSession(
     const newestFix = sortedFixes.at(-1);
     if (!newestFix) return [];
     fixStopwatch.restart();
-    const { isDiscontinuous } = receiverClock.recordFixTime(newestFix.timeMs);
-    if (isDiscontinuous) engineState = INITIAL_ENGINE_STATE;
+    receiverClock.recordFixTime(newestFix.timeMs);
+    // Until the receiver's time is trusted, an earlier or late fix can be a cached one.
+    const isTimeTrusted = receiverClock.getTimeMs() !== null;
+    if (!isTimeTrusted) engineState = INITIAL_ENGINE_STATE;
 
     return sortedFixes.flatMap((fix) => {
-      const events = dispatchInput({ type: 'fix', fix });
       const isLate = newestFix.timeMs - fix.timeMs > MAX_BATCH_DELAY_MS;
+      if (isLate && !isTimeTrusted) return [];
+      const events = dispatchInput({ type: 'fix', fix });
       return isLate ? events.map((event) => ({ ...event, isStale: true })) : events;
     });
   }

@@ -9,7 +9,7 @@ function appendTarget(
 ): string {
   const messages = voiceMessages[language];
   if (targetKmh === null) return `${phrase}. ${messages.reduceSpeed}`;
-  return targetKmh < limitKmh ? `${phrase}. ${messages.target(targetKmh)}` : phrase;
+  return targetKmh < limitKmh ? `${phrase}. ${messages.formatTarget(targetKmh)}` : phrase;
 }
 
 /** Returns `null` for an event that is not announced. */
@@ -17,15 +17,15 @@ export function formatPhrase(event: RunEvent, language: Language): string | null
   const messages = voiceMessages[language];
   switch (event.type) {
     case 'entered':
-      return messages.sectionStarted(event.limitKmh);
+      return messages.formatSectionStarted(event.limitKmh);
     case 'amber':
       return messages.closeToLimit;
     case 'red':
-      return appendTarget(messages.overLimit(event.average.displayedKmh), event, language);
+      return appendTarget(messages.formatOverLimit(event.average.displayedKmh), event, language);
     case 'halfway':
-      return appendTarget(messages.halfway(event.average.displayedKmh), event, language);
+      return appendTarget(messages.formatHalfway(event.average.displayedKmh), event, language);
     case 'exited':
-      return messages.sectionEnded(event.result.average.displayedKmh);
+      return messages.formatSectionEnded(event.result.average.displayedKmh);
     case 'abandoned':
       return null;
   }
