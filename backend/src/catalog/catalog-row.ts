@@ -5,6 +5,7 @@ export const CATALOG_FILE_NAME = 'catalog.csv';
 
 const MIN_LIMIT_KMH = 30;
 const MAX_LIMIT_KMH = 150;
+const MAX_NAME_LENGTH = 60;
 const DIRECTIONS = ['north', 'south', 'east', 'west'] as const;
 const SOURCES = ['register', 'operator', 'other'] as const;
 const FLAGS = [
@@ -29,7 +30,8 @@ const identifierSchema = lowerCaseSchema.regex(
 
 const nameSchema = z
   .string()
-  .min(1, 'must not be empty')
+  .max(MAX_NAME_LENGTH, `must have at most ${MAX_NAME_LENGTH} characters`)
+  .regex(/^[\p{L}\d]\P{Cc}*$/u, 'must start with a letter or digit and have no control character')
   .refine(
     (name) => !ENCODING_ERROR_PATTERN.test(name),
     'must be UTF-8 text (import and save the file as "CSV UTF-8")',

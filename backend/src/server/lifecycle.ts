@@ -3,6 +3,7 @@ import { describeError, InputError } from '../input/input-error';
 
 /** Below the 10 s after which `docker stop` sends SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 8000;
+const IDLE_CHECK_INTERVAL_MS = 50;
 
 export async function startServer(
   server: FastifyInstance,
@@ -24,7 +25,10 @@ export async function stopServer(
   server: FastifyInstance,
   timeoutMs = SHUTDOWN_TIMEOUT_MS,
 ): Promise<void> {
-  const timer = setTimeout(() => server.server.closeAllConnections(), timeoutMs);
+  // A keep-alive connection that becomes idle after close() would stay open until the timeout.
+  const idleTimer = setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const timeoutTimer = setTimeout(() => server.server.closeAllConnections(), timeoutMs);
   await server.close();
-  clearTimeout(timer);
+  clearInterval(idleTimer);
+  clearTimeout(timeoutTimer);
 }
