@@ -17,7 +17,7 @@ function PressProgress(): ReactElement {
     const animation = Animated.timing(progress, {
       toValue: 1,
       duration: EXIT_PRESS_DURATION_MS,
-      easing: Easing.linear,
+      easing: (time) => Easing.linear(time),
       useNativeDriver: false,
     });
     animation.start();
