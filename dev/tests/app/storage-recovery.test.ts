@@ -113,6 +113,12 @@ describe('with stored data', () => {
     expect(app.runtime.database.getState().database.meta.sectionCount).toBe(2);
   });
 
+  test('after a read error a deletion also removes records that are still loading', async () => {
+    const app = await launchWithTransientReadError();
+    await Promise.all([app.runtime.records.retrySave(), app.runtime.records.deleteAllRecords()]);
+    expect(getNotes(app)).toEqual([]);
+  });
+
   test('after a read error a new record is added to the stored ones', async () => {
     const app = await launchWithTransientReadError();
     await app.runtime.records.updateRecord(SECOND_SECTION, { note: 'new note' });

@@ -16,7 +16,7 @@ export interface DriveStore extends ReadableStore<DriveState> {
 
 export type MonitoringStatus =
   | 'active'
-  /** First run is not finished, or the app is in the background without the `always` permission. */
+  /** First run is unfinished, or the app is in the background with no car and no background mode. */
   | 'suspended'
   | 'paused'
   | 'permissionDenied'

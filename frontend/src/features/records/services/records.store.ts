@@ -64,21 +64,16 @@ export async function createRecordsStore(services: AppServices): Promise<Records
     return synchronizeStorage();
   }
 
-  async function deleteRecords(deletedRecords: RecordsState['records']): Promise<void> {
+  async function deleteRecords(): Promise<void> {
     await storage.deleteDocument();
     isLoaded = true;
-    // An edit made after the request has replaced its record object, and is kept.
-    const laterEdits = [...store.getState().records].filter(
-      ([sectionId, record]) => record !== deletedRecords.get(sectionId),
-    );
-    hasUnsavedChanges = laterEdits.length > 0;
-    store.setState({ records: new Map(laterEdits), storageError: null });
+    hasUnsavedChanges = false;
+    store.setState({ records: new Map(), storageError: null });
   }
 
   async function deleteAllRecords(): Promise<boolean> {
-    const { records } = store.getState();
     try {
-      await storageMutex.runExclusive(() => deleteRecords(records));
+      await storageMutex.runExclusive(deleteRecords);
       return true;
     } catch {
       return false;
