@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { AppText } from '@/components/ui/AppText';
+import type { FakeLocationState } from '../../fakes/fake-location';
+import { useSession } from '../session/session.context';
+import { ControlCard } from '../ui/ControlCard';
+import { OptionRow, SwitchRow } from '../ui/ControlRows';
+
+const PERMISSION_OPTIONS = [
+  { value: 'undetermined', title: 'Ask' },
+  { value: 'denied', title: 'Never' },
+  { value: 'whileInUse', title: 'In use' },
+  { value: 'always', title: 'Always' },
+] as const;
+
+function describeUpdates({ subscription }: FakeLocationState): string {
+  if (!subscription) return 'No updates';
+  return subscription.mode === 'background' ? 'Background updates' : 'Foreground updates';
+}
+
+export function LocationCard(): ReactElement {
+  const { fakes, vehicle } = useSession();
+  const { setAccess } = fakes.location;
+  const access = useStore(fakes.backingStore, (state) => state.locationAccess);
+  const hasGpsSignal = useStore(vehicle.state, (state) => state.hasGpsSignal);
+  const updates = useStore(fakes.location.state, describeUpdates);
+
+  return (
+    <ControlCard
+      title="Location"
+      icon="navigate-outline"
+      accessory={
+        <AppText variant="caption" isSecondary>
+          {updates}
+        </AppText>
+      }
+    >
+      <OptionRow
+        label="Permission"
+        options={PERMISSION_OPTIONS}
+        value={access.permission}
+        onChange={(permission) => setAccess({ permission })}
+      />
+      <SwitchRow
+        label="GPS signal"
+        value={hasGpsSignal}
+        onChange={(value) => vehicle.state.setState({ hasGpsSignal: value })}
+      />
+      <SwitchRow
+        label="Precise location"
+        value={access.isPrecise}
+        onChange={(isPrecise) => setAccess({ isPrecise })}
+      />
+      <SwitchRow
+        label="Location services"
+        value={access.areServicesEnabled}
+        onChange={(areServicesEnabled) => setAccess({ areServicesEnabled })}
+      />
+    </ControlCard>
+  );
+}

@@ -1,0 +1,4 @@
+declare module '*.woff2' {
+  const fontUrl: string;
+  export default fontUrl;
+}
