@@ -1,27 +1,12 @@
-import type { Position, Section } from '@tratta/core';
-import { translatePosition } from './geodesy';
-import { createPolyline } from './polyline';
+import type { Section } from '@tratta/core';
 import type { Random } from './random';
-import {
-  appendExitRamp,
-  createRoute,
-  getRoutePose,
-  interpolateInterval,
-  prependEntryRamp,
-  sliceRoute,
-  type Route,
-  type RouteSection,
-} from './route';
+import { createRoute, sliceRoute, type Route, type RouteSection } from './route';
 import { findCarriagewaySections, findOncomingSections, findSectionChain } from './section-chain';
 
 const LEAD_IN_M = 2500;
 const RUN_OUT_M = 1500;
 /** A drive neither starts nor ends this close to a gantry, where a crossing would be ambiguous. */
 const GANTRY_CLEARANCE_M = 700;
-const MIN_CARRIAGEWAY_SEPARATION_M = 12;
-const MAX_CARRIAGEWAY_SEPARATION_M = 20;
-const OPPOSITE_VERTEX_SPACING_M = 25;
-const MIN_CROSSING_ANGLE_DEG = 50;
 
 /** The road of a drive, and the section database that goes with it. */
 export interface Course {
@@ -37,10 +22,10 @@ const carriagewayRouteCache = new WeakMap<Section, Route>();
 
 /** Every course is cut from the whole carriageway, so it follows the real path of adjoining sections. */
 function getCarriagewayRoute(sections: Section[], section: Section): Route {
-  const route =
-    carriagewayRouteCache.get(section) ??
-    createRoute(findCarriagewaySections(sections, section.id));
-  carriagewayRouteCache.set(section, route);
+  const cachedRoute = carriagewayRouteCache.get(section);
+  if (cachedRoute) return cachedRoute;
+  const route = createRoute(findCarriagewaySections(sections, section.id));
+  for (const routeSection of route.sections) carriagewayRouteCache.set(routeSection.section, route);
   return route;
 }
 
@@ -68,11 +53,6 @@ function createMotorwayCourse(sections: Section[], first: Section, last: Section
     listedSections: sections,
     oncomingSections: findOncomingSections(sections, first),
   };
-}
-
-function createRouteWithoutSections(positions: Position[]): Route {
-  const polyline = createPolyline(positions);
-  return { ...polyline, sections: [], motorway: { startM: 0, endM: polyline.lengthM } };
 }
 
 /** Drives all of `chain`, which is in driving order. */
@@ -104,73 +84,5 @@ export function createUnlistedCourse(sections: Section[], section: Section): Cou
     route: { ...route, sections: route.sections.filter((other) => other.section !== section) },
     listedSections: sections.filter((other) => other !== section),
     oncomingSections,
-  };
-}
-
-export function createExitRampCourse(
-  sections: Section[],
-  section: Section,
-  random: Random,
-): Course {
-  const { route, ...course } = createSectionCourse(sections, section);
-  const rampM = interpolateInterval(
-    getRouteSection(route, section),
-    random.sampleUniform(0.2, 0.7),
-  );
-  return { ...course, route: appendExitRamp(sliceRoute(route, 0, rampM)) };
-}
-
-export function createEntryRampCourse(
-  sections: Section[],
-  section: Section,
-  random: Random,
-): Course {
-  const { route, ...course } = createSectionCourse(sections, section);
-  const rampM = interpolateInterval(
-    getRouteSection(route, section),
-    random.sampleUniform(0.3, 0.7),
-  );
-  return { ...course, route: prependEntryRamp(sliceRoute(route, rampM, route.lengthM)) };
-}
-
-/**
- * Drives parallel to `section` against its direction. That line only approximates the real opposite
- * carriageway, whose sections therefore have no ground truth and are removed from the database.
- */
-export function createOppositeCourse(
-  sections: Section[],
-  section: Section,
-  random: Random,
-): Course {
-  const { route, oncomingSections } = createSectionCourse(sections, section);
-  const offsetM = -random.sampleUniform(MIN_CARRIAGEWAY_SEPARATION_M, MAX_CARRIAGEWAY_SEPARATION_M);
-  const vertexCount = Math.floor(route.lengthM / OPPOSITE_VERTEX_SPACING_M);
-  const positions = Array.from({ length: vertexCount }, (_, index) =>
-    getRoutePose(route, route.lengthM - index * OPPOSITE_VERTEX_SPACING_M, offsetM),
-  );
-  return {
-    route: createRouteWithoutSections(positions),
-    listedSections: sections.filter((other) => !oncomingSections.includes(other)),
-    oncomingSections: findCarriagewaySections(sections, section.id),
-  };
-}
-
-/** Drives a straight road through the start gantry of `section`, from either side. */
-export function createCrossingCourse(
-  sections: Section[],
-  section: Section,
-  random: Random,
-): Course {
-  const route = getCarriagewayRoute(sections, section);
-  const gantry = getRoutePose(route, getRouteSection(route, section).startM);
-  const angleDeg = random.sampleUniform(MIN_CROSSING_ANGLE_DEG, 180 - MIN_CROSSING_ANGLE_DEG);
-  const headingDeg = gantry.headingDeg + (random.sampleBoolean(0.5) ? angleDeg : -angleDeg);
-  const positions = [-LEAD_IN_M, 0, RUN_OUT_M].map((distanceM) =>
-    translatePosition(gantry, headingDeg, distanceM),
-  );
-  return {
-    route: createRouteWithoutSections(positions),
-    listedSections: sections,
-    oncomingSections: [],
   };
 }

@@ -1,12 +1,4 @@
-import {
-  createConsecutiveCourse,
-  createCrossingCourse,
-  createEntryRampCourse,
-  createExitRampCourse,
-  createOppositeCourse,
-  createUnlistedCourse,
-  type CourseFactory,
-} from './courses';
+import { createConsecutiveCourse, createUnlistedCourse, type CourseFactory } from './courses';
 import {
   batchFixes,
   downsampleFixes,
@@ -18,6 +10,12 @@ import {
 import type { Slowdown } from './motion';
 import type { Random } from './random';
 import { interpolateInterval, type Interval } from './route';
+import {
+  createCrossingCourse,
+  createEntryRampCourse,
+  createExitRampCourse,
+  createOppositeCourse,
+} from './side-road-courses';
 
 /** `gantries` are those of the section under test. */
 export interface ScenarioContext {

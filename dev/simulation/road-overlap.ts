@@ -1,0 +1,47 @@
+import type { Section } from '@tratta/core';
+import { calculateDistanceM, type Pose } from './geodesy';
+import { createRoute, getRoutePose, type Interval, type Route } from './route';
+
+const SAMPLE_SPACING_M = 25;
+const MAX_OVERLAP_DISTANCE_M = 35;
+const MAX_OVERLAP_ANGLE_DEG = 45;
+
+export function sampleRoutePoses(
+  route: Route,
+  { startM, endM }: Interval,
+  laneOffsetM = 0,
+): Pose[] {
+  return Array.from({ length: Math.ceil((endM - startM) / SAMPLE_SPACING_M) }, (_, index) =>
+    getRoutePose(route, startM + index * SAMPLE_SPACING_M, laneOffsetM),
+  );
+}
+
+function arePosesOverlapping(left: Pose, right: Pose): boolean {
+  const angleDeg = Math.abs(left.headingDeg - right.headingDeg);
+  return (
+    Math.min(angleDeg, 360 - angleDeg) <= MAX_OVERLAP_ANGLE_DEG &&
+    calculateDistanceM(left, right) <= MAX_OVERLAP_DISTANCE_M
+  );
+}
+
+/** True when `interval` of `route` runs on the path of a section, in that section's direction. */
+export function isOverlappingSection(
+  route: Route,
+  interval: Interval,
+  sections: Section[],
+): boolean {
+  const roadPoses = sampleRoutePoses(route, interval);
+  const origin = roadPoses[0]!;
+  const radiusM = interval.endM - interval.startM + MAX_OVERLAP_DISTANCE_M;
+  return sections
+    .filter(
+      ({ startLat: lat, startLon: lon, lengthM }) =>
+        calculateDistanceM(origin, { lat, lon }) <= radiusM + lengthM,
+    )
+    .map((section) => createRoute([section]))
+    .flatMap((sectionRoute) => sampleRoutePoses(sectionRoute, sectionRoute.sections[0]!))
+    .filter((sectionPose) => calculateDistanceM(origin, sectionPose) <= radiusM)
+    .some((sectionPose) =>
+      roadPoses.some((roadPose) => arePosesOverlapping(roadPose, sectionPose)),
+    );
+}
