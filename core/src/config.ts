@@ -23,6 +23,13 @@ export const ENGINE_CONFIG = {
     /** A shorter displacement is dominated by position noise. */
     minDisplacementM: 25,
     standstillSpeedMps: 1,
+    /** Rate at which the error of a dead-reckoned position grows. */
+    deadReckoningErrorMps: 2,
+    /** Standard error of the first speed after a gap, and the largest that is corrected. */
+    firstSpeedErrorMps: 2,
+    maxFirstSpeedErrorMps: 8,
+    /** Typical acceleration of a cruising vehicle. */
+    speedDriftMps2: 0.05,
   },
   gap: {
     /** A longer interval between fixes is a GPS gap. One fix every 5 s is not. */
@@ -59,10 +66,16 @@ export const ENGINE_CONFIG = {
   upcoming: {
     searchRadiusM: 20_000,
     approachDistanceM: 2000,
-    /** A section is selected within the first angle and kept within the second. */
+    /** A start gantry is selected within this angle of the heading and of its own direction. */
     selectAngleDeg: 45,
+    /** Replaces `selectAngleDeg` for a gantry of the carriageway that the vehicle is on. */
+    bendAngleDeg: 75,
+    /** A selected gantry is dropped outside this angle for the timeout, or beyond this radius. */
     keepAngleDeg: 90,
     keepTimeoutS: 8,
+    keepRadiusM: 30_000,
+    /** How long after a section the vehicle is assumed to be on the same carriageway. */
+    carriagewayTimeoutS: 1200,
   },
   display: {
     averageDelayS: 10,

@@ -12,7 +12,7 @@ import type { EngineContext, EngineInput, EngineState, EngineUpdate } from './en
 import type { RunEvent } from './run-event.types';
 import type { AbandonReason } from './snapshot.types';
 
-const NO_TRACKING: Tracking = { run: null, upcoming: null };
+const NO_TRACKING: Tracking = { run: null, upcoming: null, lastDriven: null };
 
 export const INITIAL_ENGINE_STATE: EngineState = {
   timeMs: 0,

@@ -1,5 +1,6 @@
 import { ENGINE_CONFIG } from '../config';
 import { isAheadOfClock, isLateDelivery, measureClockJumpMs } from './clock-jump';
+import { blendWithDeadReckoning } from './dead-reckoning';
 import type { Fix } from './fix';
 import { appendRecentFix } from './motion';
 import { isPlausibleStep, isPossibleStep } from './plausibility';
@@ -41,7 +42,7 @@ export function filterFix(filter: FixFilter, rawFix: Fix, timeMs: number): FixFi
     return acceptFix(isPossibleStep(lastFix, fix) ? filter : { ...filter, recentFixes: [] }, fix);
   }
   return isPlausibleStep(lastFix, fix) && !isAheadOfClock(lastFix, fix, timeMs)
-    ? acceptFix(filter, fix)
+    ? acceptFix(filter, blendWithDeadReckoning(lastFix, fix))
     : rejectFix(filter, lastFix, fix, timeMs);
 }
 

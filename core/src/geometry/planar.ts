@@ -17,7 +17,7 @@ export interface PlaneScale {
   mPerDegreeLon: number;
 }
 
-export interface Displacement {
+interface Displacement {
   distanceM: number;
   /** Clockwise from north, in [-180, 180]. */
   bearingDeg: number;
@@ -40,6 +40,18 @@ export function measureDisplacement(from: Position, to: Position): Displacement 
   return {
     distanceM: Math.sqrt(eastM * eastM + northM * northM),
     bearingDeg: Math.atan2(eastM, northM) / RADIANS_PER_DEGREE,
+  };
+}
+
+export function translatePosition(
+  from: Position,
+  { distanceM, bearingDeg }: Displacement,
+): Position {
+  const scale = calculatePlaneScale(from.lat);
+  const bearingRad = bearingDeg * RADIANS_PER_DEGREE;
+  return {
+    lat: from.lat + (distanceM * Math.cos(bearingRad)) / scale.mPerDegreeLat,
+    lon: from.lon + (distanceM * Math.sin(bearingRad)) / scale.mPerDegreeLon,
   };
 }
 

@@ -1,6 +1,10 @@
+import { ENGINE_CONFIG } from '../config';
 import { calculateDurationS, MS_PER_S } from '../figures/units';
 import type { Fix } from '../fixes/fix';
+import { isGap } from '../fixes/gps-gap';
 import { getTravelSpeedMps } from '../fixes/motion';
+
+const { firstSpeedErrorMps, maxFirstSpeedErrorMps, speedDriftMps2 } = ENGINE_CONFIG.motion;
 
 /** A cubic Hermite curve is monotonic while its end slopes are at most 3 times its mean slope. */
 const MAX_SLOPE_RATIO = 3;
@@ -24,7 +28,7 @@ export function interpolateCrossingTimeMs(
 
   const durationS = calculateDurationS(from.timeMs, to.timeMs);
   const startSpeedMps = from.speedMps ?? lengthM / durationS;
-  const endSpeedMps = to.speedMps ?? lengthM / durationS;
+  const endSpeedMps = estimateEndSpeedMps(from, to, 2 * (lengthM / durationS) - startSpeedMps);
   const maxMovingS = (MAX_SLOPE_RATIO * lengthM) / Math.max(startSpeedMps, endSpeedMps);
   const movingS = Math.min(durationS, maxMovingS);
   const distanceFraction = distanceM / lengthM;
@@ -38,6 +42,21 @@ export function interpolateCrossingTimeMs(
   const isAfterStop = distanceFraction * (startSpeedMps + endSpeedMps) > startSpeedMps;
   const stoppedS = isAfterStop ? durationS - movingS : 0;
   return Math.round(from.timeMs + (timeFraction * movingS + stoppedS) * MS_PER_S);
+}
+
+/**
+ * The first speed after a gap can be several m/s off. It is averaged with `impliedSpeedMps`, the end
+ * speed under constant acceleration, whose own error grows with the duration of the gap.
+ */
+function estimateEndSpeedMps(from: Fix, to: Fix, impliedSpeedMps: number): number {
+  if (to.speedMps === null) return Math.max(impliedSpeedMps, 0);
+  const differenceMps = impliedSpeedMps - to.speedMps;
+  const isCorrectable = Math.abs(differenceMps) <= Math.min(maxFirstSpeedErrorMps, to.speedMps);
+  if (!isCorrectable || !isGap(from.timeMs, to.timeMs)) return to.speedMps;
+
+  const impliedErrorMps = speedDriftMps2 * calculateDurationS(from.timeMs, to.timeMs);
+  const weight = firstSpeedErrorMps ** 2 / (firstSpeedErrorMps ** 2 + impliedErrorMps ** 2);
+  return to.speedMps + weight * differenceMps;
 }
 
 /** Solves h(x) = `value` for the monotonic cubic h with h(0) = 0, h(1) = 1 and the given slopes. */

@@ -38,9 +38,11 @@ function extrapolateExit(
   if (travelledM <= endM + overrunM) return { tracking, events: [] };
 
   const exit = createCrossing(run.geometry, lastFix, endM);
-  const next = findUpcoming(run.geometry.end, lastFix.timeMs, context.index);
+  const { end: pose, section: knownSection } = run.geometry;
+  const next = findUpcoming({ pose, timeMs: lastFix.timeMs, knownSection, index: context.index });
+  const upcoming = next && { ...next, distanceM: endM + next.distanceM };
   return {
-    tracking: { run: null, upcoming: next && { ...next, distanceM: endM + next.distanceM } },
+    tracking: { ...tracking, run: null, upcoming },
     events: run.state === 'inSection' ? [createExitedEvent(run.entry, exit, context)] : [],
   };
 }
@@ -59,7 +61,10 @@ function extrapolateEntry(
   const entry = createCrossing(geometry, lastFix, distanceM);
   const anchor = createAnchor(lastFix, { segmentIndex: 0, offsetM: -distanceM });
   const run: Run = { state: 'inSection', geometry, entry, anchor, offRouteSinceMs: null };
-  return { tracking: { run, upcoming: null }, events: [createEnteredEvent(entry, context)] };
+  return {
+    tracking: { ...tracking, run, upcoming: null },
+    events: [createEnteredEvent(entry, context)],
+  };
 }
 
 function createCrossing(geometry: SectionGeometry, lastFix: Fix, distanceM: number): Crossing {

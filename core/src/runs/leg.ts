@@ -6,7 +6,6 @@ import type { Fix } from '../fixes/fix';
 import { isAboveEntrySpeed } from '../fixes/motion';
 import { calculateMaxTravelM } from '../fixes/plausibility';
 import { estimateRoadOffsetM, isBeforeGantry } from '../geometry/gantry';
-import { findItems } from '../geometry/grid';
 import { measureDisplacement, type Pose } from '../geometry/planar';
 import {
   PATH_START,
@@ -15,12 +14,13 @@ import {
   type Projection,
 } from '../geometry/projection';
 import type { SectionGeometry } from '../geometry/section-geometry';
-import type { SectionIndex } from '../sections/section-index';
-import { hasPassedEnd, isOnRoute, isOpposite } from './route-match';
+import { findSectionsStartingNear, type SectionIndex } from '../sections/section-index';
+import { hasPassedEnd, isCrossingRoad, isOnRoute } from './route-match';
 import type { Run } from './run.types';
 
 const { radiusM, toleranceM, maxOverlapM } = ENGINE_CONFIG.gantry;
 const { maxEntryGapS, maxDetourRatio } = ENGINE_CONFIG.gap;
+const { oppositeAngleDeg } = ENGINE_CONFIG.run;
 
 type GantryType = 'start' | 'end';
 
@@ -96,9 +96,9 @@ function traceNextSection(
 
   const maxRoadM = measureDisplacement(pose, fix).distanceM * maxDetourRatio + radiusM;
   const searchRadiusM = Math.min(maxRoadM + maxAlongM, ENGINE_CONFIG.upcoming.searchRadiusM);
-  const candidates = findItems(index.starts, pose, searchRadiusM)
-    .filter(({ start }) => !isOpposite(pose, start.headingDeg))
+  const candidates = findSectionsStartingNear(index, pose, searchRadiusM, oppositeAngleDeg)
     .filter(({ start }) => isBeforeGantry(start, pose, maxAlongM))
+    .filter(({ start }) => !isCrossingRoad(start, previousFix, fix))
     .map((geometry) => ({ geometry, approachM: -estimateRoadOffsetM(geometry.start, pose) }))
     .filter(({ approachM }) => approachM <= maxRoadM)
     .sort((first, second) => first.approachM - second.approachM);

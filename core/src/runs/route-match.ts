@@ -1,23 +1,31 @@
 import { ENGINE_CONFIG } from '../config';
 import type { Fix } from '../fixes/fix';
+import { isGap } from '../fixes/gps-gap';
 import { isAboveEntrySpeed } from '../fixes/motion';
-import { calculateCurveAllowanceM, measureGantryOffset } from '../geometry/gantry';
-import { isWithinAngle, measureDisplacement, type Pose } from '../geometry/planar';
+import { calculateCurveAllowanceM, measureGantryOffset, type Gantry } from '../geometry/gantry';
+import { isWithinAngle, measureDisplacement } from '../geometry/planar';
 import type { Projection } from '../geometry/projection';
 import type { SectionGeometry } from '../geometry/section-geometry';
 
 const { radiusM, toleranceM } = ENGINE_CONFIG.gantry;
 const { maxEntryAngleDeg, oppositeAngleDeg, offRouteDistanceM } = ENGINE_CONFIG.run;
 
-export function isOpposite(pose: Pose, bearingDeg: number): boolean {
-  return !isWithinAngle(pose.headingDeg, bearingDeg, oppositeAngleDeg);
+/** True when the vehicle was observed passing `start` at an angle, as on a bridge above it. */
+export function isCrossingRoad(start: Gantry, previousFix: Fix, fix: Fix): boolean {
+  return (
+    isAboveEntrySpeed(fix) &&
+    !isGap(previousFix.timeMs, fix.timeMs) &&
+    !isWithinAngle(previousFix.headingDeg, start.headingDeg, maxEntryAngleDeg) &&
+    !isWithinAngle(fix.headingDeg, start.headingDeg, maxEntryAngleDeg)
+  );
 }
 
 /** A slow vehicle is on the route in any direction, as it is in a service area. */
 export function isOnRoute(projection: Projection, fix: Fix): boolean {
   return (
     projection.distanceFromPathM <= offRouteDistanceM &&
-    !(isAboveEntrySpeed(fix) && isOpposite(fix, projection.bearingDeg))
+    (!isAboveEntrySpeed(fix) ||
+      isWithinAngle(fix.headingDeg, projection.bearingDeg, oppositeAngleDeg))
   );
 }
 

@@ -1,6 +1,7 @@
 import type { Fix } from '../fixes/fix';
 import type { PathPoint } from '../geometry/projection';
 import type { SectionGeometry } from '../geometry/section-geometry';
+import type { Section } from '../sections/section';
 
 export interface Crossing {
   geometry: SectionGeometry;
@@ -44,4 +45,6 @@ export interface Upcoming {
 export interface Tracking {
   run: Run | null;
   upcoming: Upcoming | null;
+  /** The section last driven and when, for as long as it identifies the carriageway. */
+  lastDriven: { section: Section; timeMs: number } | null;
 }

@@ -1,8 +1,12 @@
+import { ENGINE_CONFIG } from '../config';
 import type { EngineContext } from '../engine/engine.types';
 import type { RunEvent } from '../engine/run-event.types';
+import { calculateDurationS } from '../figures/units';
+import type { Fix } from '../fixes/fix';
+import { isAboveEntrySpeed } from '../fixes/motion';
 import type { FixStep } from './leg';
 import { advanceRun } from './run';
-import type { Tracking } from './run.types';
+import type { Run, Tracking } from './run.types';
 import { updateUpcoming } from './upcoming';
 
 export interface TrackingUpdate {
@@ -39,6 +43,25 @@ function advanceTracking(
   context: EngineContext,
 ): TrackingUpdate {
   const { run, events } = advanceRun(tracking.run, step, context);
-  const upcoming = run ? null : updateUpcoming(tracking.upcoming, step.fix, context.index);
-  return { tracking: { run, upcoming }, events };
+  const lastDriven = updateLastDriven(tracking.lastDriven, run, step.fix);
+  const upcoming = run
+    ? null
+    : updateUpcoming(tracking.upcoming, step.fix, lastDriven?.section ?? null, context.index);
+  return { tracking: { run, upcoming, lastDriven }, events };
+}
+
+/** A vehicle that leaves the route or slows down, as at a toll gate, may change carriageway. */
+function updateLastDriven(
+  lastDriven: Tracking['lastDriven'],
+  run: Run | null,
+  fix: Fix,
+): Tracking['lastDriven'] {
+  if (!isAboveEntrySpeed(fix)) return null;
+  if (run && run.state !== 'pending') {
+    return run.offRouteSinceMs === null
+      ? { section: run.geometry.section, timeMs: fix.timeMs }
+      : null;
+  }
+  const ageS = lastDriven ? calculateDurationS(lastDriven.timeMs, fix.timeMs) : 0;
+  return ageS <= ENGINE_CONFIG.upcoming.carriagewayTimeoutS ? lastDriven : null;
 }

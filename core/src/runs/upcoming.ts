@@ -2,46 +2,69 @@ import { ENGINE_CONFIG } from '../config';
 import { calculateDurationS } from '../figures/units';
 import type { Fix } from '../fixes/fix';
 import { estimateRoadOffsetM, isBeforeGantry, type Gantry } from '../geometry/gantry';
-import { findItems } from '../geometry/grid';
 import { isWithinAngle, measureDisplacement, type Pose } from '../geometry/planar';
-import type { SectionIndex } from '../sections/section-index';
+import type { Section } from '../sections/section';
+import { findSectionsStartingNear, type SectionIndex } from '../sections/section-index';
 import type { Upcoming } from './run.types';
 
-const { searchRadiusM, selectAngleDeg, keepAngleDeg, keepTimeoutS } = ENGINE_CONFIG.upcoming;
+const { searchRadiusM, approachDistanceM, selectAngleDeg, bendAngleDeg, keepAngleDeg } =
+  ENGINE_CONFIG.upcoming;
 const { radiusM, toleranceM } = ENGINE_CONFIG.gantry;
+
+interface UpcomingQuery {
+  pose: Pose;
+  timeMs: number;
+  /** A section of the carriageway that the vehicle is on, if one is known. */
+  knownSection: Section | null;
+  index: SectionIndex;
+}
 
 /** Keeps the current section through bends, and replaces it only with a nearer one. */
 export function updateUpcoming(
   current: Upcoming | null,
   fix: Fix,
+  knownSection: Section | null,
   index: SectionIndex,
 ): Upcoming | null {
+  const query = { pose: fix, timeMs: fix.timeMs, knownSection, index };
   const kept =
     current && index.geometries.has(current.geometry) ? keepUpcoming(current, fix) : null;
-  const nearest = findUpcoming(fix, fix.timeMs, index);
-  return kept && (!nearest || kept.distanceM <= nearest.distanceM) ? kept : nearest;
+  const nearer = findUpcoming(query, kept?.distanceM);
+  if (!nearer || knownSection) return nearer ?? kept;
+  // The selected section identifies a carriageway, which can have a nearer one beyond a bend.
+  return (
+    findUpcoming({ ...query, knownSection: nearer.geometry.section }, nearer.distanceM) ?? nearer
+  );
 }
 
-/** Returns the nearest section whose start gantry is ahead of `pose` and faces the same way. */
-export function findUpcoming(pose: Pose, timeMs: number, index: SectionIndex): Upcoming | null {
+/** Returns the nearest section whose start gantry is ahead of the pose and faces the same way. */
+export function findUpcoming(
+  { pose, timeMs, knownSection, index }: UpcomingQuery,
+  maxDistanceM: number = searchRadiusM,
+): Upcoming | null {
   if (pose.headingDeg === null) return null;
   let nearest: Upcoming | null = null;
-  for (const geometry of findItems(index.starts, pose, searchRadiusM)) {
-    if (!isLeadingToGantry(pose, geometry.start)) continue;
+  for (const geometry of findSectionsStartingNear(index, pose, maxDistanceM, keepAngleDeg)) {
+    const isSameRoad = geometry.section.road === knownSection?.road;
+    if (isSameRoad && geometry.section.direction !== knownSection.direction) continue;
+    if (!isLeadingToGantry(pose, geometry.start, isSameRoad ? bendAngleDeg : selectAngleDeg))
+      continue;
+
     const distanceM = -estimateRoadOffsetM(geometry.start, pose);
-    if (distanceM < (nearest?.distanceM ?? searchRadiusM)) {
+    // The database does not say which roads connect, so another road counts only when it is near.
+    if (knownSection && !isSameRoad && distanceM > approachDistanceM) continue;
+    if (distanceM < (nearest?.distanceM ?? maxDistanceM)) {
       nearest = { geometry, distanceM, lastAheadTimeMs: timeMs };
     }
   }
   return nearest;
 }
 
-function isLeadingToGantry(pose: Pose, gantry: Gantry): boolean {
-  if (!isWithinAngle(pose.headingDeg, gantry.headingDeg, keepAngleDeg)) return false;
+function isLeadingToGantry(pose: Pose, gantry: Gantry, maxAngleDeg: number): boolean {
   const bearingDeg = measureApproachBearingDeg(pose, gantry);
   return (
-    isWithinAngle(pose.headingDeg, bearingDeg, selectAngleDeg) &&
-    isWithinAngle(gantry.headingDeg, bearingDeg, selectAngleDeg) &&
+    isWithinAngle(pose.headingDeg, bearingDeg, maxAngleDeg) &&
+    isWithinAngle(gantry.headingDeg, bearingDeg, maxAngleDeg) &&
     isBeforeGantry(gantry, pose, toleranceM)
   );
 }
@@ -52,8 +75,11 @@ function keepUpcoming(upcoming: Upcoming, fix: Fix): Upcoming | null {
   const bearingDeg = measureApproachBearingDeg(fix, geometry.start);
   const isAhead = isWithinAngle(fix.headingDeg, bearingDeg, keepAngleDeg);
   const lastAheadTimeMs = isAhead ? fix.timeMs : upcoming.lastAheadTimeMs;
-  if (calculateDurationS(lastAheadTimeMs, fix.timeMs) > keepTimeoutS) return null;
-  return { geometry, distanceM: -estimateRoadOffsetM(geometry.start, fix), lastAheadTimeMs };
+  const distanceM = -estimateRoadOffsetM(geometry.start, fix);
+  const { keepTimeoutS, keepRadiusM } = ENGINE_CONFIG.upcoming;
+  return calculateDurationS(lastAheadTimeMs, fix.timeMs) <= keepTimeoutS && distanceM <= keepRadiusM
+    ? { geometry, distanceM, lastAheadTimeMs }
+    : null;
 }
 
 /** Within the gantry's radius the bearing to it depends on the lane, so its direction is used. */

@@ -1,5 +1,6 @@
 import { ENGINE_CONFIG } from '../config';
-import { createGrid, insertItem, type Grid } from '../geometry/grid';
+import { createGrid, findItems, insertItem, type Grid } from '../geometry/grid';
+import { calculatePlaneScale, isWithinAngle, type Pose } from '../geometry/planar';
 import {
   createSectionGeometry,
   type SectionGeometry,
@@ -38,6 +39,24 @@ export function createSectionIndex(sections: readonly Section[]): SectionIndex {
     for (const segment of geometry.segments) insertSegment(index.segments, { geometry, segment });
   }
   return index;
+}
+
+/** Returns the sections that start within `radiusM` of `pose` and `maxAngleDeg` of its heading. */
+export function findSectionsStartingNear(
+  index: SectionIndex,
+  pose: Pose,
+  radiusM: number,
+  maxAngleDeg: number,
+): SectionGeometry[] {
+  const { mPerDegreeLat, mPerDegreeLon } = calculatePlaneScale(pose.lat);
+  return findItems(index.starts, pose, radiusM).filter(({ start }) => {
+    const northM = (start.lat - pose.lat) * mPerDegreeLat;
+    const eastM = (start.lon - pose.lon) * mPerDegreeLon;
+    return (
+      northM * northM + eastM * eastM <= radiusM * radiusM &&
+      isWithinAngle(pose.headingDeg, start.headingDeg, maxAngleDeg)
+    );
+  });
 }
 
 function insertSegment(grid: Grid<SegmentEntry>, entry: SegmentEntry): void {
