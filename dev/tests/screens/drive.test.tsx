@@ -148,7 +148,7 @@ describe('monitoring', () => {
     [{ permission: 'denied' }, 'Location is off'],
     [{ areServicesEnabled: false }, 'Location is off'],
     [{ isPrecise: false }, 'Precise location is off'],
-    [{ permission: 'whileInUse' }, 'Tracking stops when Tratta is in the background'],
+    [{ permission: 'whileInUse' }, 'Tracking stops in the background'],
   ])('access %j shows "%s"', async (access, expectedText) => {
     await changeAccess(await renderOnboardedApp(), access);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();

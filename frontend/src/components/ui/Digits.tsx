@@ -21,7 +21,7 @@ export function Digits({ value, fontSize, color }: DigitsProps): ReactElement {
           fontSize,
           lineHeight: fontSize * 1.2,
           marginVertical: fontSize * -0.08,
-          letterSpacing: fontSize * -0.025,
+          letterSpacing: fontSize * -0.008,
         },
         value === NO_FIGURE && styles.placeholder,
       ]}
@@ -33,5 +33,5 @@ export function Digits({ value, fontSize, color }: DigitsProps): ReactElement {
 
 const styles = StyleSheet.create({
   digits: { fontWeight: '800', fontVariant: ['tabular-nums'], includeFontPadding: false },
-  placeholder: { fontWeight: '400' },
+  placeholder: { fontWeight: '400', opacity: 0.6 },
 });

@@ -24,7 +24,7 @@ export function LimitSign({
       text={value}
       textColor={SIGN_COLORS.black}
       size={size}
-      fontRatio={value.length > 2 ? 0.355 : 0.44}
+      fontRatio={value.length > 2 ? 0.345 : 0.42}
     >
       <Circle
         cx={50}

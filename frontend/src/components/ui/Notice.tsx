@@ -34,13 +34,24 @@ export function Notice({ icon, title, body, tone = 'neutral', action }: NoticePr
         )}
       </View>
       {action && (
-        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-          <AppText variant="strong" color={palette.accent} isCentered>
+        <Touchable label={action.label} onPress={action.onPress}>
+          <AppText variant="strong" color={palette.accent} maxFontSizeMultiplier={1.3} isCentered>
             {action.label}
           </AppText>
         </Touchable>
       )}
     </Card>
+  );
+}
+
+/** Shows the title only. With an action, the whole notice is its button. */
+export function CompactNotice({ icon, title, tone, action }: NoticeProps): ReactElement {
+  const notice = <Notice icon={icon} title={title} tone={tone} />;
+  if (!action) return notice;
+  return (
+    <Touchable label={`${title}. ${action.label}`} onPress={action.onPress}>
+      {notice}
+    </Touchable>
   );
 }
 
@@ -62,5 +73,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.small,
   },
   text: { maxWidth: '100%' },
-  action: { maxWidth: '38%' },
 });

@@ -39,7 +39,7 @@ const en = {
   noSectionAhead: 'No section ahead',
   noSectionAheadDetail: 'Tratta starts measuring by itself at the next listed gantry.',
   sectionEnded: 'Section ended',
-  formatResult: (averageKmh: number): string => `Average ${averageKmh} km/h`,
+  formatResult: (averageKmh: number): string => `Average\u00a0${averageKmh}\u00a0km/h`,
   formatEstimatedResult: (averageKmh: number): string => `Estimated average ${averageKmh} km/h`,
   joined: 'Joined mid-section',
   joinedDetail: 'No average: Tratta did not see you pass the start gantry.',
@@ -75,7 +75,7 @@ const en = {
   standstillStop: 'Monitoring stopped while parked',
   standstillStopDetail: 'It stops after 2 hours at a standstill to save battery.',
   standstillResumed: 'It is running again now.',
-  foregroundOnly: 'Tracking stops when Tratta is in the background',
+  foregroundOnly: 'Tracking stops in the background',
   changePermission: 'Change',
 };
 
@@ -104,7 +104,7 @@ const it: typeof en = {
   },
   formatLoweredLimit: (reason, limitKmh) => `${reason}: il tuo limite è ${limitKmh}`,
 
-  gpsGood: 'GPS buono · in funzione',
+  gpsGood: 'GPS buono · monitoraggio',
   waitingForGps: 'In attesa del GPS',
   findingPositionDetail: 'La prossima tratta compare appena il telefono trova la posizione.',
   findingPosition: 'Ricerca della posizione',
@@ -119,7 +119,7 @@ const it: typeof en = {
   noSectionAhead: 'Nessuna tratta in arrivo',
   noSectionAheadDetail: 'La misura parte da sola al prossimo portale in elenco.',
   sectionEnded: 'Fine tratta',
-  formatResult: (averageKmh) => `Media ${averageKmh} km/h`,
+  formatResult: (averageKmh) => `Media\u00a0${averageKmh}\u00a0km/h`,
   formatEstimatedResult: (averageKmh) => `Media stimata ${averageKmh} km/h`,
   joined: 'Tratta già iniziata',
   joinedDetail: 'Nessuna media: manca il passaggio al portale d’inizio.',

@@ -25,10 +25,10 @@ export function SpeedGauge(): ReactElement {
   const reading = useSnapshot((snapshot) => selectPrimaryReading(snapshot, i18n.messages.drive));
   const colors = usePalette().tones[reading.tone];
   const figure = createSpeedFigure(reading.label, reading.speedKmh, i18n);
-  const { arcDiameter, fontSize } = calculateGaugeLayout(size, textScale);
+  const { arcDiameter, fontSize, paddingTop } = calculateGaugeLayout(size, textScale);
 
   return (
-    <Card tone={reading.tone} onLayout={handleLayout} style={styles.card}>
+    <Card tone={reading.tone} onLayout={handleLayout} style={[styles.card, { paddingTop }]}>
       <View accessible aria-label={figure.accessibilityLabel}>
         {arcDiameter !== null && <GaugeArc reading={reading} diameter={arcDiameter} />}
         <View style={[styles.figure, arcDiameter !== null && styles.insideArc]}>

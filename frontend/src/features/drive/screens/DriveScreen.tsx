@@ -21,7 +21,7 @@ export function DriveScreen(): ReactElement {
         onLayout={handleLayout}
         style={[
           styles.content,
-          { paddingVertical: layout.gap, paddingHorizontal: SPACING.gutter * layout.textScale },
+          { paddingVertical: layout.gap, paddingHorizontal: SPACING.gutter * layout.scale },
         ]}
       >
         <DriveLayoutContext value={layout}>

@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE, SPACING, THREE_DIGIT_WIDTH_EM } from '@/theme/tokens';
 export const ARC_HEIGHT_RATIO = 0.78;
 
 const ARC_WIDTH_RATIO = 0.9;
-const FONT_TO_DIAMETER_RATIO = 0.365;
+const FONT_TO_DIAMETER_RATIO = 0.36;
 const MIN_ARC_DIAMETER = 215;
 const MIN_FONT_SIZE = 44;
 
@@ -15,24 +15,30 @@ const STATUS_HEIGHT = 60;
 /** The label above the figure and the unit below it. */
 const CAPTIONS_HEIGHT = 26;
 
+/** Below this width the label does not fit between the two corner buttons. */
+const NARROW_CARD_WIDTH = 260;
+
 interface GaugeLayout {
   /** `null` when the card is too small for the arc: the figure then takes its space. */
   arcDiameter: number | null;
   fontSize: number;
+  paddingTop: number;
 }
 
 export function calculateGaugeLayout({ width, height }: Size, textScale: number): GaugeLayout {
-  const availableHeight = height - STATUS_HEIGHT * textScale;
+  const isBelowButtons = width < NARROW_CARD_WIDTH;
+  const paddingTop = isBelowButtons ? MIN_TOUCH_SIZE : 0;
+  const availableHeight = height - paddingTop - STATUS_HEIGHT * textScale;
+
   const arcDiameter = Math.min(width * ARC_WIDTH_RATIO, availableHeight / ARC_HEIGHT_RATIO);
   if (arcDiameter >= MIN_ARC_DIAMETER) {
-    return { arcDiameter, fontSize: arcDiameter * FONT_TO_DIAMETER_RATIO };
+    return { arcDiameter, fontSize: arcDiameter * FONT_TO_DIAMETER_RATIO, paddingTop };
   }
 
-  // In a wide card the figure is level with the two corner buttons.
-  const sideMargin = SPACING.medium + (width > height ? MIN_TOUCH_SIZE : 0);
+  const sideMargin = SPACING.medium + (isBelowButtons ? 0 : MIN_TOUCH_SIZE);
   const fontSize = Math.min(
     (width - 2 * sideMargin) / THREE_DIGIT_WIDTH_EM,
     availableHeight - CAPTIONS_HEIGHT,
   );
-  return { arcDiameter: null, fontSize: Math.max(MIN_FONT_SIZE, fontSize) };
+  return { arcDiameter: null, fontSize: Math.max(MIN_FONT_SIZE, fontSize), paddingTop };
 }
