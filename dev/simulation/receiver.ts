@@ -10,7 +10,7 @@ const COARSE_ACCURACY_M = 50;
 const MIN_SPEED_FOR_HEADING_MPS = 1;
 
 /** The ground truth at one instant. */
-export interface VehicleState extends Pose {
+interface VehicleState extends Pose {
   timeMs: number;
   speedMps: number;
   isInTunnel?: boolean;

@@ -3,8 +3,13 @@ import { calculateDistanceM, type Pose } from './geodesy';
 import { createRoute, getRoutePose, type Interval, type Route } from './route';
 
 const SAMPLE_SPACING_M = 25;
-const MAX_OVERLAP_DISTANCE_M = 35;
-const MAX_OVERLAP_ANGLE_DEG = 45;
+
+interface OverlapTolerance {
+  distanceM: number;
+  angleDeg: number;
+}
+
+const DEFAULT_TOLERANCE: OverlapTolerance = { distanceM: 35, angleDeg: 45 };
 
 export function sampleRoutePoses(
   route: Route,
@@ -16,11 +21,11 @@ export function sampleRoutePoses(
   );
 }
 
-function arePosesOverlapping(left: Pose, right: Pose): boolean {
+function arePosesOverlapping(left: Pose, right: Pose, tolerance: OverlapTolerance): boolean {
   const angleDeg = Math.abs(left.headingDeg - right.headingDeg);
   return (
-    Math.min(angleDeg, 360 - angleDeg) <= MAX_OVERLAP_ANGLE_DEG &&
-    calculateDistanceM(left, right) <= MAX_OVERLAP_DISTANCE_M
+    Math.min(angleDeg, 360 - angleDeg) <= tolerance.angleDeg &&
+    calculateDistanceM(left, right) <= tolerance.distanceM
   );
 }
 
@@ -29,10 +34,11 @@ export function isOverlappingSection(
   route: Route,
   interval: Interval,
   sections: Section[],
+  tolerance = DEFAULT_TOLERANCE,
 ): boolean {
   const roadPoses = sampleRoutePoses(route, interval);
   const origin = roadPoses[0]!;
-  const radiusM = interval.endM - interval.startM + MAX_OVERLAP_DISTANCE_M;
+  const radiusM = interval.endM - interval.startM + tolerance.distanceM;
   return sections
     .filter(
       ({ startLat: lat, startLon: lon, lengthM }) =>
@@ -42,6 +48,6 @@ export function isOverlappingSection(
     .flatMap((sectionRoute) => sampleRoutePoses(sectionRoute, sectionRoute.sections[0]!))
     .filter((sectionPose) => calculateDistanceM(origin, sectionPose) <= radiusM)
     .some((sectionPose) =>
-      roadPoses.some((roadPose) => arePosesOverlapping(roadPose, sectionPose)),
+      roadPoses.some((roadPose) => arePosesOverlapping(roadPose, sectionPose, tolerance)),
     );
 }

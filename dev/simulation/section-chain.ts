@@ -25,7 +25,7 @@ function calculateGapM(from: Section, to: Section): number {
 }
 
 /** An id is the carriageway followed by the zero-padded km post, as in `a1-south-012300`. */
-export function getCarriagewayId(section: Section): string {
+function getCarriagewayId(section: Section): string {
   return section.id.replace(/-\d+$/, '');
 }
 

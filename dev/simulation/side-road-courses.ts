@@ -18,6 +18,9 @@ import { findCarriagewaySections } from './section-chain';
 
 /** The part of a ramp that is allowed to overlap the motorway. */
 const JUNCTION_LENGTH_M = 450;
+/** The end of an exit ramp is far from the section for long enough to abandon the run. */
+const OFF_ROUTE_LENGTH_M = 1000;
+const OFF_ROUTE_TOLERANCE = { distanceM: 200, angleDeg: 180 };
 const MIN_CARRIAGEWAY_SEPARATION_M = 12;
 const MAX_CARRIAGEWAY_SEPARATION_M = 20;
 const MIN_CROSSING_ANGLE_DEG = 50;
@@ -41,9 +44,11 @@ export function createExitRampCourse(
   const junctionM = sampleJunctionM(course.route, section, random);
   const route = appendExitRamp(sliceRoute(course.route, 0, junctionM));
   const ramp = { startM: route.motorway.endM + JUNCTION_LENGTH_M, endM: route.lengthM };
-  return isOverlappingSection(route, ramp, sections)
-    ? createExitRampCourse(sections, section, random)
-    : { ...course, route };
+  const rampEnd = { startM: route.lengthM - OFF_ROUTE_LENGTH_M, endM: route.lengthM };
+  const hasOverlap =
+    isOverlappingSection(route, ramp, sections) ||
+    isOverlappingSection(route, rampEnd, [section], OFF_ROUTE_TOLERANCE);
+  return hasOverlap ? createExitRampCourse(sections, section, random) : { ...course, route };
 }
 
 export function createEntryRampCourse(
