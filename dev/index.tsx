@@ -3,6 +3,7 @@ import { Suspense, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { registerFallbackFont } from './simulator/page/fallback-font';
+import { preserveInputFocus } from './simulator/page/input-focus';
 import {
   createSimulatorSession,
   type SimulatorSession,
@@ -14,9 +15,14 @@ declare global {
   var simulatorSession: Promise<SimulatorSession>;
 }
 
-if (Platform.OS === 'web') registerFallbackFont();
+const isBrowser = Platform.OS === 'web';
+if (isBrowser) {
+  registerFallbackFont();
+  preserveInputFocus();
+}
 
-const sessionPromise = createSimulatorSession(process.env.EXPO_PUBLIC_DEVICE_ADAPTERS === 'true');
+const hasDeviceAdapters = !isBrowser && process.env.EXPO_PUBLIC_DEVICE_ADAPTERS === 'true';
+const sessionPromise = createSimulatorSession(hasDeviceAdapters);
 globalThis.simulatorSession = sessionPromise;
 
 function Root(): ReactElement {

@@ -1,9 +1,7 @@
-import { once } from 'node:events';
 import { startDevServers, type DevServers } from './dev-servers';
 import { parseSettings } from './settings';
 import { reportCommandError, SetupError } from './setup-error';
-
-const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+import { waitForStopRequest } from './stop-request';
 
 async function superviseServers(servers: DevServers): Promise<never> {
   console.log(`Sections server: ${servers.apiUrl}/sections`);
@@ -15,10 +13,10 @@ async function superviseServers(servers: DevServers): Promise<never> {
 }
 
 async function runLauncher(): Promise<void> {
-  const stopSignals = STOP_SIGNALS.map((signal) => once(process, signal));
+  const stopRequest = waitForStopRequest();
   const servers = await startDevServers(parseSettings(process.env));
   try {
-    await Promise.race([superviseServers(servers), ...stopSignals]);
+    await Promise.race([superviseServers(servers), stopRequest]);
   } finally {
     await servers.stopServers();
   }

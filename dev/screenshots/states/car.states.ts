@@ -12,12 +12,12 @@ export const CAR_STATES = defineStates(
     {
       name: 'idle',
       steps: [finishFirstRun(), ...DRIVE_SITUATIONS.idle],
-      expectedText: ({ car }) => car.nextSection(''),
+      expectedText: ({ drive }) => drive.nextSectionIn,
     },
     {
       name: 'in-section',
       steps: [finishFirstRun(), ...DRIVE_SITUATIONS.green],
-      expectedText: ({ car }) => car.limit(130),
+      expectedText: () => '121 km/h',
     },
     {
       name: 'over-limit',

@@ -5,6 +5,7 @@ import { finishFirstRun, runInSession } from '../steps/simulator-steps';
 import { ALL_VARIANTS } from '../variants';
 
 const HINT_TIMEOUT_MS = 5000;
+const PARTIAL_PRESS_MS = 200;
 
 const OPEN_STEP = pressControl(({ drive }) => drive.hud);
 const OPEN_WITHOUT_HINT_STEPS: Step[] = [OPEN_STEP, (page) => page.clock.runFor(HINT_TIMEOUT_MS)];
@@ -49,7 +50,12 @@ export const HUD_STATES = defineStates(
     },
     {
       name: 'exit-progress',
-      steps: [...DRIVE_SITUATIONS.green, OPEN_STEP, holdButton(({ hud }) => hud.exit)],
+      steps: [
+        ...DRIVE_SITUATIONS.green,
+        OPEN_STEP,
+        holdButton(({ hud }) => hud.exit),
+        (page) => page.clock.runFor(PARTIAL_PRESS_MS),
+      ],
       expectedText: ({ hud }) => hud.keepPressing,
     },
   ],

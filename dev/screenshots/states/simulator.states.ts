@@ -21,7 +21,7 @@ export const SIMULATOR_STATES = defineStates(
     },
     {
       name: 'route-picker',
-      steps: [finishFirstRun(), pressControl(() => 'Route')],
+      steps: [finishFirstRun(), pressControl(() => 'Change route')],
       expectedText: () => 'Choose a route',
       variants: [DESKTOP_VARIANT],
     },

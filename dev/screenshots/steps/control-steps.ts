@@ -3,6 +3,8 @@ import { getMessages, type Messages } from '@/i18n/catalog';
 import type { Step, TextSelector } from '../screen-state';
 
 const MESSAGES = getMessages('en');
+/** react-native-web calls `onPressIn` after this delay. */
+const PRESS_IN_DELAY_MS = 50;
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -32,5 +34,6 @@ export function holdButton(selectName: TextSelector): Step {
   return async (page) => {
     await page.getByRole('button', { name: selectName(MESSAGES) }).hover();
     await page.mouse.down();
+    await page.clock.runFor(PRESS_IN_DELAY_MS);
   };
 }

@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { RuntimeContext } from '@/runtime/runtime.context';
 import { useSession } from '../session/session.context';
 import { COLORS } from '../ui/colors';
+import { AppCard } from './AppCard';
 import { BillingCard } from './BillingCard';
 import { CarDisplayCard } from './CarDisplayCard';
 import { DriveCard } from './DriveCard';
@@ -37,6 +38,7 @@ export function ControlPanel({ style, onClose }: ControlPanelProps): ReactElemen
               <DriveCard onChangeRoute={() => setPickerOpen(true)} />
               <LocationCard />
               <BillingCard />
+              <AppCard />
             </View>
             {!hasDeviceAdapters && (
               <View style={styles.column}>

@@ -26,17 +26,19 @@ export function DriveCard({ onChangeRoute }: { onChangeRoute: () => void }): Rea
   if (!drive) {
     return (
       <ControlCard title="Drive" icon="speedometer-outline">
-        <EmptyMessage icon="flag-outline" height={254}>
+        <EmptyMessage icon="flag-outline" height={272}>
           Finish first run in the app. A drive down the A1 from Milan then starts by itself.
         </EmptyMessage>
       </ControlCard>
     );
   }
   return (
-    <ControlCard title="Drive" icon="speedometer-outline">
-      <RouteSummary sections={drive.plan.sections}>
-        <ControlButton title="Route" icon="search" onPress={onChangeRoute} />
-      </RouteSummary>
+    <ControlCard
+      title="Drive"
+      icon="speedometer-outline"
+      accessory={<ControlButton title="Change route" icon="search" onPress={onChangeRoute} />}
+    >
+      <RouteSummary sections={drive.plan.sections} />
       <RouteProgress drive={drive} />
       <PresetButtons plan={drive.plan} />
       <SpeedControl drive={drive} />

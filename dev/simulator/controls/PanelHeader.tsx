@@ -1,35 +1,38 @@
-import { reloadAppAsync } from 'expo';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppMark } from '@/components/ui/AppMark';
 import { AppText } from '@/components/ui/AppText';
-import { useSession } from '../session/session.context';
-import { ControlButton } from '../ui/ControlButton';
+import { IconButton } from '@/components/ui/IconButton';
+import { COLORS } from '../ui/colors';
 
 export function PanelHeader({ onClose }: { onClose?: () => void }): ReactElement {
-  const { resetApp } = useSession();
   return (
     <View style={styles.header}>
-      <AppMark size={46} />
+      <AppMark size={44} />
       <View style={styles.titles}>
         <AppText role="heading" variant="heading">
           Tratta simulator
         </AppText>
-        <AppText variant="caption" isSecondary>
-          The real app, on a simulated drive.
-        </AppText>
+        {!onClose && (
+          <AppText variant="caption" isSecondary>
+            The real app and the real sections, on a simulated drive.
+          </AppText>
+        )}
       </View>
-      <View style={styles.actions}>
-        <ControlButton title="Relaunch" icon="refresh" onPress={() => void reloadAppAsync()} />
-        <ControlButton title="Reset" icon="trash-outline" onPress={() => void resetApp()} />
-        {onClose && <ControlButton title="Close" icon="close" onPress={onClose} />}
-      </View>
+      {onClose && (
+        <IconButton
+          icon="close"
+          label="Close simulator controls"
+          onPress={onClose}
+          style={styles.closeButton}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12, padding: 16 },
-  titles: { flexGrow: 1 },
-  actions: { flexDirection: 'row', gap: 8 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 16 },
+  titles: { flex: 1 },
+  closeButton: { backgroundColor: COLORS.inset },
 });

@@ -10,7 +10,7 @@ interface RouteSummaryProps {
   /** At least one section, in driving order. */
   sections: Section[];
   /** Shown at the end of the row. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function RouteSummary({ sections, children }: RouteSummaryProps): ReactElement {

@@ -24,7 +24,7 @@ export function VoiceCard(): ReactElement {
     <ControlCard title="Spoken alerts" icon="volume-high-outline">
       {rows.length === 0 ? (
         <EmptyMessage icon="chatbubble-ellipses-outline" height={LIST_HEIGHT}>
-          What the app says is listed here, newest first.
+          What the app says is listed here.
         </EmptyMessage>
       ) : (
         <ScrollView nestedScrollEnabled style={styles.list}>

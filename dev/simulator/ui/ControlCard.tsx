@@ -9,7 +9,7 @@ interface ControlCardProps {
   icon: IconName;
   /** Shown at the end of the title row. */
   accessory?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function ControlCard({ title, icon, accessory, children }: ControlCardProps): ReactElement {
@@ -20,7 +20,7 @@ export function ControlCard({ title, icon, accessory, children }: ControlCardPro
         <AppText role="heading" variant="label" isSecondary style={styles.title}>
           {title}
         </AppText>
-        {accessory}
+        <View style={styles.accessory}>{accessory}</View>
       </View>
       {children}
     </Card>
@@ -28,7 +28,14 @@ export function ControlCard({ title, icon, accessory, children }: ControlCardPro
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8, paddingHorizontal: 16, paddingVertical: 12 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 22 },
-  title: { flex: 1 },
+  card: {
+    flexGrow: 1,
+    justifyContent: 'space-around',
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+  },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, minHeight: 22 },
+  title: { flexGrow: 1 },
+  accessory: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

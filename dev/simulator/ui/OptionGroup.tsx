@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: 44,
     minHeight: 30,
-    paddingHorizontal: 9,
+    paddingHorizontal: 6,
     borderRadius: 9,
   },
   selected: { backgroundColor: COLORS.primary },
