@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
-import { usePalette } from '@/theme/theme.context';
 import { ListRow, type ListRowProps } from './ListRow';
+import { SwitchIndicator } from './SwitchIndicator';
 import { Touchable } from './Touchable';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'icon' | 'title' | 'body'> {
@@ -9,9 +8,8 @@ interface SwitchRowProps extends Pick<ListRowProps, 'icon' | 'title' | 'body'> {
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the control, so the switch itself takes no touch or focus. */
+/** The whole row is the control. */
 export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactElement {
-  const palette = usePalette();
   return (
     <Touchable
       role="switch"
@@ -21,19 +19,8 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactEle
       onPress={() => onChange(!value)}
     >
       <ListRow {...row}>
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={value}
-            thumbColor={palette.onPrimary}
-            trackColor={{ false: palette.switchTrack, true: palette.primary }}
-            ios_backgroundColor={palette.switchTrack}
-          />
-        </View>
+        <SwitchIndicator isOn={value} />
       </ListRow>
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  indicator: { alignItems: 'flex-start', pointerEvents: 'none' },
-});

@@ -3,10 +3,10 @@ const en = {
   accept: 'I understand',
   continue: 'Continue',
   disclaimer: { label: 'Before you drive', title: 'Know your average, gantry to gantry' },
-  foregroundPermission: { label: 'Location', title: 'Your position is how Tratta measures' },
+  foregroundPermission: { label: 'Location', title: 'Your average starts with your location' },
   backgroundPermission: {
     label: 'In the background',
-    title: 'Keep the alerts behind your navigator',
+    title: 'Hear the alerts behind any other app',
   },
   download: { label: 'Section database', title: 'Getting the sections onto your phone' },
   automatic: {

@@ -9,7 +9,7 @@ const en = {
     search: { title: 'No sections found', body: 'Try a road such as A1, or the name of an exit.' },
     favourites: {
       title: 'No favourites yet',
-      body: 'Tap the star on a section that you drive often.',
+      body: 'Star the sections that you drive often, and they appear here.',
     },
     muted: {
       title: 'No muted sections',
@@ -69,7 +69,7 @@ const it: typeof en = {
   formatRouteLabel: (startName, endName) => `Percorso da ${startName} a ${endName}`,
   north: 'N',
   mapUnavailable: 'La mappa richiede una connessione',
-  timeAtLimit: 'Tempo al limite',
+  timeAtLimit: 'Al limite',
   details: 'Dettagli',
   road: 'Autostrada',
   direction: 'Direzione',

@@ -69,7 +69,9 @@ export function HudFigures({ reading, currentSpeedKmh }: HudFiguresProps): React
             fontSize={layout.secondaryFontSize}
             color={HUD_COLORS.text}
           />
-          <LimitSign limitKmh={reading.limitKmh} size={layout.signSize} />
+          <View style={reading.limitKmh === null && styles.dimmed}>
+            <LimitSign limitKmh={reading.limitKmh} size={layout.signSize} />
+          </View>
         </View>
       </FixedTextScaleContext>
     </View>
@@ -78,6 +80,7 @@ export function HudFigures({ reading, currentSpeedKmh }: HudFiguresProps): React
 
 const styles = StyleSheet.create({
   figures: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly' },
+  dimmed: { opacity: 0.25 },
   row: { flexDirection: 'row' },
   figure: { alignItems: 'center' },
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },

@@ -1,30 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
-import type { DriveSnapshot } from '@tratta/core';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnapshot } from '@/features/drive/hooks/use-snapshot';
-import { selectPrimaryReading, type PrimaryReading } from '@/features/drive/utils/primary-reading';
 import { useWakeLock } from '@/hooks/use-wake-lock';
-import type { Messages } from '@/i18n/catalog';
-import { useI18n } from '@/i18n/use-i18n';
 import { useRuntime } from '@/runtime/runtime.context';
 import { HUD_COLORS } from '@/theme/palettes';
 import { HudExitControl } from '../components/HudExitControl';
 import { HudFigures } from '../components/HudFigures';
-
-/** The HUD has no notices, so a lost signal replaces the label. */
-function selectHudReading(snapshot: DriveSnapshot, messages: Messages['drive']): PrimaryReading {
-  const reading = selectPrimaryReading(snapshot, messages);
-  return snapshot.gpsStatus === 'lost'
-    ? { ...reading, label: messages.signalLost, statusIcon: 'warning-outline' }
-    : reading;
-}
+import { useHudReading } from '../hooks/use-hud-reading';
 
 function LiveFigures(): ReactElement {
-  const { messages } = useI18n();
-  const reading = useSnapshot((snapshot) => selectHudReading(snapshot, messages.drive));
+  const reading = useHudReading();
   const currentSpeedKmh = useSnapshot((snapshot) => snapshot.currentSpeedKmh);
   return <HudFigures reading={reading} currentSpeedKmh={currentSpeedKmh} />;
 }

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
 import { IndeterminateBar } from '@/components/ui/IndeterminateBar';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -47,11 +46,7 @@ export function DownloadStep(): ReactElement {
     const { title, body } = messages.onboarding[sync.status];
     const icon = sync.status === 'networkFailed' ? 'cloud-offline-outline' : 'save-outline';
     return (
-      <StepLayout
-        step="download"
-        title={title}
-        illustration={<IconTile icon={icon} tone="amber" />}
-      >
+      <StepLayout step="download" title={title} illustration={{ icon, tone: 'amber' }}>
         <Notice icon="alert-circle-outline" tone="amber" title={body} />
         <Button label={messages.common.retry} onPress={() => void onboarding.completeStep()} />
       </StepLayout>
@@ -59,7 +54,7 @@ export function DownloadStep(): ReactElement {
   }
 
   return (
-    <StepLayout step="download" illustration={<IconTile icon="cloud-download-outline" />}>
+    <StepLayout step="download" illustration={{ icon: 'cloud-download' }}>
       <DownloadProgress progress={sync.status === 'downloading' ? sync.progress : null} />
     </StepLayout>
   );

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { AppMark } from '@/components/ui/AppMark';
 import { AppText } from '@/components/ui/AppText';
 import { FeatureList } from '@/components/ui/FeatureList';
 import { Screen } from '@/components/ui/Screen';
@@ -9,10 +11,14 @@ import { usePalette } from '@/theme/theme.context';
 import { SPACING } from '@/theme/tokens';
 import { ONBOARDING_STEPS, type OnboardingStep } from '../types/onboarding.types';
 import { getStepItems } from '../utils/step-items';
+import { RoadIllustration, type RoadIllustrationProps } from './RoadIllustration';
+
+/** On a shorter screen the illustration would push the text out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 780;
 
 interface StepLayoutProps {
   step: OnboardingStep;
-  illustration: ReactNode;
+  illustration: RoadIllustrationProps;
   /** Replaces the step's own title. */
   title?: string;
   /** The button or progress bar at the bottom. */
@@ -24,12 +30,16 @@ export function StepLayout({ step, illustration, title, children }: StepLayoutPr
   const { messages } = useI18n();
   const { isShort, isLandscape, hasLargeText } = useFrameLayout();
   const hasColumns = isShort && isLandscape && !hasLargeText;
+  const hasIllustration = useSafeAreaFrame().height >= MIN_ILLUSTRATED_HEIGHT && !hasLargeText;
   const widthStyle = [styles.section, !hasColumns && styles.narrow];
 
   return (
     <Screen>
       <View style={[widthStyle, styles.header]}>
-        <AppText variant="subheading">{messages.common.appName}</AppText>
+        <AppMark size={32} />
+        <AppText variant="subheading" style={styles.appName}>
+          {messages.common.appName}
+        </AppText>
         <AppText variant="caption" isSecondary>
           {messages.onboarding.formatStep(
             ONBOARDING_STEPS.indexOf(step) + 1,
@@ -43,7 +53,11 @@ export function StepLayout({ step, illustration, title, children }: StepLayoutPr
         contentContainerStyle={[widthStyle, styles.content, hasColumns && styles.columns]}
       >
         <View style={[styles.introduction, hasColumns && styles.firstColumn]}>
-          {(!isShort || hasColumns) && <View style={styles.illustration}>{illustration}</View>}
+          {hasIllustration && (
+            <View style={styles.illustration}>
+              <RoadIllustration {...illustration} />
+            </View>
+          )}
           <AppText variant="strong" color={palette.accent}>
             {messages.onboarding[step].label}
           </AppText>
@@ -66,11 +80,12 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: 10,
     paddingTop: SPACING.medium,
   },
+  appName: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center', gap: 20, paddingVertical: SPACING.small },
-  columns: { flexDirection: 'row', alignItems: 'center' },
+  columns: { flexDirection: 'row', paddingTop: SPACING.gutter },
   firstColumn: { flex: 2 },
   secondColumn: { flex: 3 },
   introduction: { gap: SPACING.tight },

@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { AppMark } from '@/components/ui/AppMark';
 import { Button } from '@/components/ui/Button';
-import { IconTile } from '@/components/ui/IconTile';
 import { useI18n } from '@/i18n/use-i18n';
 import { useRuntime } from '@/runtime/runtime.context';
 import { DownloadStep } from '../components/DownloadStep';
 import { StepLayout } from '../components/StepLayout';
 import type { OnboardingStep } from '../types/onboarding.types';
 
-const ILLUSTRATIONS = {
-  disclaimer: <AppMark size={72} />,
-  foregroundPermission: <IconTile icon="navigate" />,
-  backgroundPermission: <IconTile icon="layers" />,
-};
+const STEP_ICONS = {
+  disclaimer: 'speedometer',
+  foregroundPermission: 'navigate',
+  backgroundPermission: 'layers',
+} as const;
 
 /** A permission step has one neutral button and no skip, as App Review requires. */
 export function FirstRunScreen({ step }: { step: OnboardingStep }): ReactElement {
@@ -24,7 +22,7 @@ export function FirstRunScreen({ step }: { step: OnboardingStep }): ReactElement
   if (step === 'download') return <DownloadStep />;
 
   return (
-    <StepLayout step={step} illustration={ILLUSTRATIONS[step]}>
+    <StepLayout step={step} illustration={{ icon: STEP_ICONS[step] }}>
       <Button
         label={step === 'disclaimer' ? messages.onboarding.accept : messages.onboarding.continue}
         isBusy={isBusy}

@@ -1,0 +1,23 @@
+import { useSnapshot } from '@/features/drive/hooks/use-snapshot';
+import { useStopReason } from '@/features/drive/hooks/use-stop-reason';
+import { selectPrimaryReading, type PrimaryReading } from '@/features/drive/utils/primary-reading';
+import { useI18n } from '@/i18n/use-i18n';
+
+/** The HUD has no notices, so a figure that is not live loses its colour and its label says why. */
+export function useHudReading(): PrimaryReading {
+  const { drive } = useI18n().messages;
+  const reading = useSnapshot((snapshot) => selectPrimaryReading(snapshot, drive));
+  const gpsStatus = useSnapshot((snapshot) => snapshot.gpsStatus);
+  const stopReason = useStopReason();
+
+  const createWarning = (label: string): PrimaryReading => ({
+    ...reading,
+    label,
+    tone: 'neutral',
+    statusIcon: 'warning-outline',
+  });
+  if (stopReason) return createWarning(drive.notMonitoring);
+  if (gpsStatus === 'waiting') return createWarning(drive.waitingForGps);
+  if (gpsStatus === 'lost') return createWarning(drive.signalLost);
+  return reading;
+}
