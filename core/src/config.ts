@@ -50,6 +50,10 @@ export const ENGINE_CONFIG = {
     maxOverlapM: 300,
     /** Tightest curve assumed for the road outside the sections, which the database lacks. */
     minCurveRadiusM: 300,
+    /** Tightest S-bend along which an entry is extrapolated, with no fix to confirm it. */
+    minTunnelRadiusM: 2000,
+    /** Within this distance, a lateral offset is a lane or position noise, not a curve. */
+    straightZoneM: 120,
   },
   run: {
     minEntrySpeedKmh: 20,
@@ -57,6 +61,7 @@ export const ENGINE_CONFIG = {
     /** A heading further than this from the path's belongs to the opposite carriageway. */
     oppositeAngleDeg: 110,
     joinRadiusM: 40,
+    maxJoinAngleDeg: 25,
     offRouteDistanceM: 150,
     offRouteTimeoutS: 30,
     /** Distance over which the integrated speed converges to the projected position. */
@@ -76,6 +81,9 @@ export const ENGINE_CONFIG = {
     keepRadiusM: 30_000,
     /** How long after a section the vehicle is assumed to be on the same carriageway. */
     carriagewayTimeoutS: 1200,
+    /** A heading this far from its mean over this distance indicates a sharp bend. */
+    sharpBendDeg: 30,
+    meanHeadingDistanceM: 400,
   },
   display: {
     averageDelayS: 10,

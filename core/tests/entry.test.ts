@@ -3,6 +3,7 @@ import {
   createFixes,
   createSection,
   createSteadyFixes,
+  removeFixes,
   removeVelocity,
 } from './support/road';
 import { runFixes } from './support/run-engine';
@@ -81,6 +82,24 @@ describe('there is no entry', () => {
     const fixes = createFixes({ northM: -500, eastM: 80 }, { speedKmh: 90, durationS: 60 });
 
     expect(runFixes(fixes).events).toEqual([]);
+  });
+
+  test('from a parallel road 200 m away, with a tunnel beside the gantry', () => {
+    const fixes = createFixes({ northM: -1000, eastM: 200 }, { speedKmh: 90, durationS: 90 });
+
+    expect(runFixes(removeFixes(fixes, 20, 52)).events).toEqual([]);
+  });
+
+  test('from a service area beside the gantry', () => {
+    const fixes = createFixes(
+      { northM: -50, eastM: 50 },
+      { speedKmh: 15, durationS: 20 },
+      { speedKmh: 15, durationS: 10, headingDeg: 90 },
+      { speedKmh: 0, durationS: 60 },
+      { speedKmh: 72, durationS: 26, headingDeg: 350 },
+    );
+
+    expect(runFixes(fixes)).toMatchObject({ events: [], snapshot: { state: 'joined' } });
   });
 
   test('from a crossing road towards which the path then bends', () => {

@@ -57,6 +57,25 @@ test('a section beyond a bend precedes a later one that is straight ahead', () =
   expect(listUpcomingIds(createFixes({ northM: -8000 }, CRUISE), sections)).toEqual(['bend']);
 });
 
+test('a section at which the apex of a sharp bend points is not shown', () => {
+  const sections = [
+    createSection({
+      vertices: [
+        [600, 1500],
+        [600, 5000],
+      ],
+    }),
+  ];
+  const fixes = createFixes(
+    { northM: 0 },
+    CRUISE,
+    { ...CRUISE, durationS: 8, headingDeg: 90 },
+    CRUISE,
+  );
+
+  expect(listUpcomingIds(fixes, sections)).toEqual([null]);
+});
+
 describe('after a section', () => {
   const drivenSection = createSection({ endM: 400 });
 

@@ -2,14 +2,9 @@ import { loadSectionsPayload } from '@tratta/backend';
 import { ERROR_EXIT_CODE, runCommand } from '@tratta/backend/src/commands/run-command';
 import { readTextFile, resolveUserPath } from '@tratta/backend/src/input/files';
 import { parseJson } from '@tratta/backend/src/input/json';
-import {
-  createSectionIndex,
-  DEFAULT_DRIVER_PROFILE,
-  DEFAULT_MARGIN_KMH,
-  sectionsPayloadSchema,
-  type EngineContext,
-} from '@tratta/core';
+import { sectionsPayloadSchema, type EngineContext } from '@tratta/core';
 import { Command, Option } from 'commander';
+import { createEngineContext } from '../bench/engine-context';
 import { formatJsonLine } from './format-json';
 import { formatRunTable } from './format-table';
 import { parseTrace } from './parse-trace';
@@ -26,8 +21,7 @@ function createContext(sectionsPath: string | undefined): EngineContext {
     sectionsPath === undefined
       ? loadSectionsPayload()
       : parseJson(readTextFile(resolveUserPath(sectionsPath)), sectionsPayloadSchema, sectionsPath);
-  const index = createSectionIndex(sections);
-  return { index, marginKmh: DEFAULT_MARGIN_KMH, profile: DEFAULT_DRIVER_PROFILE };
+  return createEngineContext(sections);
 }
 
 function replayTrace(tracePath: string, context: EngineContext, options: ReplayOptions): void {

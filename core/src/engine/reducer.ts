@@ -5,20 +5,17 @@ import type { Fix } from '../fixes/fix';
 import { filterFix, getLastFix, INITIAL_FIX_FILTER, isSuspectTick } from '../fixes/fix-filter';
 import { isGap } from '../fixes/gps-gap';
 import { extrapolateTracking } from '../runs/extrapolation';
-import type { Tracking } from '../runs/run.types';
-import { resolveTracking } from '../runs/tracking';
+import { INITIAL_TRACKING, resolveTracking } from '../runs/tracking';
 import { applyTracking } from './apply-tracking';
 import type { EngineContext, EngineInput, EngineState, EngineUpdate } from './engine.types';
 import type { RunEvent } from './run-event.types';
 import type { AbandonReason } from './snapshot.types';
 
-const NO_TRACKING: Tracking = { run: null, upcoming: null, lastDriven: null };
-
 export const INITIAL_ENGINE_STATE: EngineState = {
   timeMs: 0,
   filter: INITIAL_FIX_FILTER,
-  confirmed: NO_TRACKING,
-  estimated: NO_TRACKING,
+  confirmed: INITIAL_TRACKING,
+  estimated: INITIAL_TRACKING,
   target: null,
   eventLog: [],
   outcome: null,
@@ -99,7 +96,7 @@ function reduceInterrupt(
 ): EngineUpdate {
   const { timeMs } = state;
   const events = abandonLoggedRuns(state.eventLog, reason, timeMs);
-  const update = applyTracking(state, { tracking: NO_TRACKING, events }, timeMs, context);
+  const update = applyTracking(state, { tracking: INITIAL_TRACKING, events }, timeMs, context);
   const filter = { ...INITIAL_FIX_FILTER, clockOffsetMs: state.filter.clockOffsetMs };
   return {
     state: { ...INITIAL_ENGINE_STATE, timeMs, filter, outcome: update.state.outcome },

@@ -7,7 +7,7 @@ import {
   type Pose,
 } from './planar';
 
-const { radiusM, minCurveRadiusM } = ENGINE_CONFIG.gantry;
+const { radiusM, minCurveRadiusM, minTunnelRadiusM, straightZoneM } = ENGINE_CONFIG.gantry;
 
 /** An end of a section's path, with the path's direction there. */
 export interface Gantry extends Position {
@@ -41,14 +41,24 @@ export function isBeforeGantry(gantry: Gantry, position: Position, maxAlongM: nu
   return alongM <= maxAlongM && lateralM <= radiusM + calculateCurveAllowanceM(alongM);
 }
 
+/** False when only a tight S-bend leads from `pose` to `gantry`, as from a parallel road. */
+export function isAlignedWithGantry(gantry: Gantry, pose: Pose): boolean {
+  const { distanceM, bearingDeg } = measureDisplacement(pose, gantry);
+  // On a straight line or a single arc, the two deviations from the chord cancel.
+  const deviationSumDeg =
+    calculateDeviationDeg(pose.headingDeg, bearingDeg) +
+    calculateDeviationDeg(gantry.headingDeg, bearingDeg);
+  const shiftM = Math.abs(distanceM * Math.sin((deviationSumDeg / 2) * RADIANS_PER_DEGREE));
+  return shiftM <= radiusM + (distanceM * distanceM) / (4 * minTunnelRadiusM);
+}
+
 /**
  * Returns the signed road distance from `gantry` to a pose outside the section. That road is not
  * in the database, so it is modelled as the cubic curve that is tangent to both headings.
  */
 export function estimateRoadOffsetM(gantry: Gantry, pose: Pose): number {
   const { alongM } = measureGantryOffset(gantry, pose);
-  // Near the gantry, a lateral offset is a lane or position noise, not a curve.
-  if (Math.abs(alongM) <= 2 * radiusM) return alongM;
+  if (Math.abs(alongM) <= straightZoneM) return alongM;
 
   const chord = alongM < 0 ? measureDisplacement(pose, gantry) : measureDisplacement(gantry, pose);
   const poseRad = calculateDeviationDeg(pose.headingDeg, chord.bearingDeg) * RADIANS_PER_DEGREE;

@@ -4,6 +4,7 @@ import { createEnteredEvent, createExitedEvent } from '../events/run-events';
 import type { Fix } from '../fixes/fix';
 import { extrapolateArrivalTimeMs, extrapolateDistanceM, isGap } from '../fixes/gps-gap';
 import { isAboveEntrySpeed } from '../fixes/motion';
+import { isAlignedWithGantry } from '../geometry/gantry';
 import type { SectionGeometry } from '../geometry/section-geometry';
 import { createAnchor } from './anchor';
 import type { Crossing, Run, Tracking } from './run.types';
@@ -54,9 +55,13 @@ function extrapolateEntry(
   context: EngineContext,
 ): TrackingUpdate {
   const { upcoming } = tracking;
-  if (!upcoming || travelledM < upcoming.distanceM || !isAboveEntrySpeed(lastFix)) {
-    return { tracking, events: [] };
-  }
+  const isEntered =
+    upcoming !== null &&
+    travelledM >= upcoming.distanceM &&
+    isAboveEntrySpeed(lastFix) &&
+    isAlignedWithGantry(upcoming.geometry.start, upcoming.pose);
+  if (!isEntered) return { tracking, events: [] };
+
   const { geometry, distanceM } = upcoming;
   const entry = createCrossing(geometry, lastFix, distanceM);
   const anchor = createAnchor(lastFix, { segmentIndex: 0, offsetM: -distanceM });

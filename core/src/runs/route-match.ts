@@ -29,17 +29,18 @@ export function isOnRoute(projection: Projection, fix: Fix): boolean {
   );
 }
 
-/** True when the fix is within `maxDistanceM` of the path, with an entry's speed and heading. */
+/** True when the fix has an entry's speed, within `maxDistanceM` and `maxAngleDeg` of the path. */
 export function isDrivingAlongPath(
   projection: Projection,
   fix: Fix,
   maxDistanceM: number,
+  maxAngleDeg: number,
 ): boolean {
   return (
     projection.distanceFromPathM <= maxDistanceM &&
     isAboveEntrySpeed(fix) &&
     fix.headingDeg !== null &&
-    isWithinAngle(fix.headingDeg, projection.bearingDeg, maxEntryAngleDeg)
+    isWithinAngle(fix.headingDeg, projection.bearingDeg, maxAngleDeg)
   );
 }
 

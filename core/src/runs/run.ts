@@ -5,16 +5,15 @@ import { createAbandonedEvent, createEnteredEvent, createExitedEvent } from '../
 import { calculateDurationS } from '../figures/units';
 import type { Fix } from '../fixes/fix';
 import { isGap } from '../fixes/gps-gap';
-import { findItems } from '../geometry/grid';
-import { PATH_START, projectOntoSegment, type Projection } from '../geometry/projection';
-import type { SectionIndex } from '../sections/section-index';
+import { PATH_START, type Projection } from '../geometry/projection';
 import { advanceAnchor, createAnchor } from './anchor';
 import { interpolateCrossingTimeMs } from './crossing-time';
+import { findJoinedRun } from './join';
 import { traceLegFromRoad, traceLegFromRun, type FixStep, type Leg } from './leg';
 import { isDrivingAlongPath } from './route-match';
 import type { Crossing, Run } from './run.types';
 
-const { joinRadiusM, offRouteTimeoutS } = ENGINE_CONFIG.run;
+const { maxEntryAngleDeg, offRouteTimeoutS } = ENGINE_CONFIG.run;
 const { radiusM } = ENGINE_CONFIG.gantry;
 
 interface RunUpdate {
@@ -30,7 +29,10 @@ export function advanceRun(run: Run | null, step: FixStep, context: EngineContex
     return { run: findJoinedRun(step.fix, context.index), events: [] };
   }
   const leg = traceLegFromRun(run, step, context.index);
-  return leg
+  // A pending run can be in a service area beside the gantry, so its corridor is narrower.
+  const isOutsideRadius =
+    run.state === 'pending' && (leg?.projection?.distanceFromPathM ?? 0) > radiusM;
+  return leg && !isOutsideRadius
     ? applyLeg(run, leg, run.anchor.fix, step.fix, context)
     : applyOffRouteFix(run, step, context);
 }
@@ -65,7 +67,7 @@ function createPendingRun(entry: Crossing, fix: Fix): Run {
 /** Starts a pending run once the vehicle drives along the path, timed from the crossing. */
 function confirmEntry(run: Run, projection: Projection, context: EngineContext): RunUpdate {
   if (run.state !== 'pending') return { run, events: [] };
-  if (isDrivingAlongPath(projection, run.anchor.fix, radiusM)) {
+  if (isDrivingAlongPath(projection, run.anchor.fix, radiusM, maxEntryAngleDeg)) {
     return {
       run: { ...run, state: 'inSection' },
       events: [createEnteredEvent(run.entry, context)],
@@ -97,21 +99,4 @@ function applyOffRouteFix(run: Run, step: FixStep, context: EngineContext): RunU
   const isSameSection = next.events[0]?.section.id === section.id;
   if (run.state !== 'inSection' || isSameSection) return next;
   return { ...next, events: [createAbandonedEvent(section, 'offRoute', timeMs), ...next.events] };
-}
-
-function findJoinedRun(fix: Fix, index: SectionIndex): Run | null {
-  for (const { geometry, segment } of findItems(index.segments, fix, 0)) {
-    const projection = projectOntoSegment(segment, fix);
-    if (!isDrivingAlongPath(projection, fix, joinRadiusM)) continue;
-    // Nearer to a gantry than this, the fix can be outside the section.
-    const { offsetM } = projection;
-    if (offsetM <= joinRadiusM || offsetM >= geometry.pathLengthM - joinRadiusM) continue;
-    return {
-      state: 'joined',
-      geometry,
-      anchor: createAnchor(fix, projection),
-      offRouteSinceMs: null,
-    };
-  }
-  return null;
 }

@@ -1,4 +1,5 @@
 import type { Fix } from '../fixes/fix';
+import type { Pose } from '../geometry/planar';
 import type { PathPoint } from '../geometry/projection';
 import type { SectionGeometry } from '../geometry/section-geometry';
 import type { Section } from '../sections/section';
@@ -35,16 +36,25 @@ export type TimedRun = Extract<Run, { state: 'inSection' }>;
 
 export interface Upcoming {
   geometry: SectionGeometry;
+  /** The last fix, or the last gantry that extrapolation has crossed since. */
+  pose: Pose;
   /** Road distance from the last fix to the start gantry. */
   distanceM: number;
   /** When the start gantry was last ahead of the vehicle. */
   lastAheadTimeMs: number;
 }
 
+/** What the drive so far indicates about the road that the vehicle is on. */
+export interface Carriageway {
+  /** The section last driven and when, for as long as it identifies the road and direction. */
+  lastDriven: { section: Section; timeMs: number } | null;
+  /** Signed angle between the heading and its moving average. */
+  bendDeg: number;
+}
+
 /** Where the vehicle is, relative to the sections. */
 export interface Tracking {
   run: Run | null;
   upcoming: Upcoming | null;
-  /** The section last driven and when, for as long as it identifies the carriageway. */
-  lastDriven: { section: Section; timeMs: number } | null;
+  carriageway: Carriageway;
 }

@@ -1,13 +1,16 @@
-import { ENGINE_CONFIG } from '../config';
 import type { EngineContext } from '../engine/engine.types';
 import type { RunEvent } from '../engine/run-event.types';
-import { calculateDurationS } from '../figures/units';
-import type { Fix } from '../fixes/fix';
-import { isAboveEntrySpeed } from '../fixes/motion';
+import { UNKNOWN_CARRIAGEWAY, updateCarriageway } from './carriageway';
 import type { FixStep } from './leg';
 import { advanceRun } from './run';
-import type { Run, Tracking } from './run.types';
+import type { Tracking } from './run.types';
 import { updateUpcoming } from './upcoming';
+
+export const INITIAL_TRACKING: Tracking = {
+  run: null,
+  upcoming: null,
+  carriageway: UNKNOWN_CARRIAGEWAY,
+};
 
 export interface TrackingUpdate {
   tracking: Tracking;
@@ -25,7 +28,7 @@ export function resolveTracking(
   context: EngineContext,
 ): TrackingUpdate {
   const update = advanceTracking(confirmed, step, context);
-  if (!estimated.run || estimated.run === confirmed.run) return update;
+  if (confirmed.run || !estimated.run) return update;
 
   // A fix that is neither before nor in an extrapolated run can be an outlier at a tunnel's exit,
   // so that run gets the off-route timeout like any other.
@@ -34,7 +37,7 @@ export function resolveTracking(
     run === null &&
     update.events.length === 0 &&
     upcoming?.geometry.section.id !== confirmed.upcoming?.geometry.section.id;
-  return isUnexplained && !confirmed.run ? advanceTracking(estimated, step, context) : update;
+  return isUnexplained ? advanceTracking(estimated, step, context) : update;
 }
 
 function advanceTracking(
@@ -43,25 +46,9 @@ function advanceTracking(
   context: EngineContext,
 ): TrackingUpdate {
   const { run, events } = advanceRun(tracking.run, step, context);
-  const lastDriven = updateLastDriven(tracking.lastDriven, run, step.fix);
+  const carriageway = updateCarriageway(tracking.carriageway, run, step);
   const upcoming = run
     ? null
-    : updateUpcoming(tracking.upcoming, step.fix, lastDriven?.section ?? null, context.index);
-  return { tracking: { run, upcoming, lastDriven }, events };
-}
-
-/** A vehicle that leaves the route or slows down, as at a toll gate, may change carriageway. */
-function updateLastDriven(
-  lastDriven: Tracking['lastDriven'],
-  run: Run | null,
-  fix: Fix,
-): Tracking['lastDriven'] {
-  if (!isAboveEntrySpeed(fix)) return null;
-  if (run && run.state !== 'pending') {
-    return run.offRouteSinceMs === null
-      ? { section: run.geometry.section, timeMs: fix.timeMs }
-      : null;
-  }
-  const ageS = lastDriven ? calculateDurationS(lastDriven.timeMs, fix.timeMs) : 0;
-  return ageS <= ENGINE_CONFIG.upcoming.carriagewayTimeoutS ? lastDriven : null;
+    : updateUpcoming(tracking.upcoming, step.fix, carriageway, context.index);
+  return { tracking: { run, upcoming, carriageway }, events };
 }

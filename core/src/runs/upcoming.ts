@@ -5,11 +5,11 @@ import { estimateRoadOffsetM, isBeforeGantry, type Gantry } from '../geometry/ga
 import { isWithinAngle, measureDisplacement, type Pose } from '../geometry/planar';
 import type { Section } from '../sections/section';
 import { findSectionsStartingNear, type SectionIndex } from '../sections/section-index';
-import type { Upcoming } from './run.types';
+import type { Carriageway, Upcoming } from './run.types';
 
 const { searchRadiusM, approachDistanceM, selectAngleDeg, bendAngleDeg, keepAngleDeg } =
   ENGINE_CONFIG.upcoming;
-const { radiusM, toleranceM } = ENGINE_CONFIG.gantry;
+const { straightZoneM, toleranceM } = ENGINE_CONFIG.gantry;
 
 interface UpcomingQuery {
   pose: Pose;
@@ -23,12 +23,16 @@ interface UpcomingQuery {
 export function updateUpcoming(
   current: Upcoming | null,
   fix: Fix,
-  knownSection: Section | null,
+  { lastDriven, bendDeg }: Carriageway,
   index: SectionIndex,
 ): Upcoming | null {
-  const query = { pose: fix, timeMs: fix.timeMs, knownSection, index };
   const kept =
     current && index.geometries.has(current.geometry) ? keepUpcoming(current, fix) : null;
+  const knownSection = lastDriven?.section ?? null;
+  // In a hairpin bend, the heading alone can point at the opposite carriageway.
+  if (!knownSection && Math.abs(bendDeg) > ENGINE_CONFIG.upcoming.sharpBendDeg) return kept;
+
+  const query = { pose: fix, timeMs: fix.timeMs, knownSection, index };
   const nearer = findUpcoming(query, kept?.distanceM);
   if (!nearer || knownSection) return nearer ?? kept;
   // The selected section identifies a carriageway, which can have a nearer one beyond a bend.
@@ -54,7 +58,7 @@ export function findUpcoming(
     // The database does not say which roads connect, so another road counts only when it is near.
     if (knownSection && !isSameRoad && distanceM > approachDistanceM) continue;
     if (distanceM < (nearest?.distanceM ?? maxDistanceM)) {
-      nearest = { geometry, distanceM, lastAheadTimeMs: timeMs };
+      nearest = { geometry, pose, distanceM, lastAheadTimeMs: timeMs };
     }
   }
   return nearest;
@@ -78,12 +82,12 @@ function keepUpcoming(upcoming: Upcoming, fix: Fix): Upcoming | null {
   const distanceM = -estimateRoadOffsetM(geometry.start, fix);
   const { keepTimeoutS, keepRadiusM } = ENGINE_CONFIG.upcoming;
   return calculateDurationS(lastAheadTimeMs, fix.timeMs) <= keepTimeoutS && distanceM <= keepRadiusM
-    ? { geometry, distanceM, lastAheadTimeMs }
+    ? { geometry, pose: fix, distanceM, lastAheadTimeMs }
     : null;
 }
 
-/** Within the gantry's radius the bearing to it depends on the lane, so its direction is used. */
+/** Near the gantry the bearing to it depends on the lane, so its direction is used. */
 function measureApproachBearingDeg(pose: Pose, gantry: Gantry): number {
   const { distanceM, bearingDeg } = measureDisplacement(pose, gantry);
-  return distanceM <= radiusM ? gantry.headingDeg : bearingDeg;
+  return distanceM <= straightZoneM ? gantry.headingDeg : bearingDeg;
 }
