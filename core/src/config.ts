@@ -79,6 +79,8 @@ export const ENGINE_CONFIG = {
     keepAngleDeg: 90,
     keepTimeoutS: 8,
     keepRadiusM: 30_000,
+    /** Added to the timeout per metre beyond the approach distance, which allows longer bends. */
+    keepTimeoutSPerM: 0.01,
     /** How long after a section the vehicle is assumed to be on the same carriageway. */
     carriagewayTimeoutS: 1200,
     /** A heading this far from its mean over this distance indicates a sharp bend. */

@@ -42,6 +42,27 @@ test('the section ahead does not flicker on bends', () => {
   expect(listUpcomingIds(createFixes({ northM: -9000 }, ...phases))).toEqual(['first']);
 });
 
+test('a distant section is kept while the road leads away from it for a minute', () => {
+  const fixes = createFixes(
+    { northM: -15_000 },
+    CRUISE,
+    { ...CRUISE, durationS: 60, headingDeg: 100 },
+    CRUISE,
+  );
+
+  expect(listUpcomingIds(fixes)).toEqual(['first']);
+});
+
+test('the section ahead is kept when noise in a queue undoes the crossing of its gantry', () => {
+  const fixes = createFixes(
+    { northM: -19 },
+    { speedKmh: 7.2, durationS: 10 },
+    { speedKmh: 7.2, durationS: 2, headingDeg: 150 },
+  );
+
+  expect(listUpcomingIds(fixes)).toEqual(['first']);
+});
+
 test('a section beyond a bend precedes a later one that is straight ahead', () => {
   const sections = [
     createSection({

@@ -3,7 +3,7 @@ import type { RunEvent } from '../engine/run-event.types';
 import { UNKNOWN_CARRIAGEWAY, updateCarriageway } from './carriageway';
 import type { FixStep } from './leg';
 import { advanceRun } from './run';
-import type { Tracking } from './run.types';
+import type { Tracking, Upcoming } from './run.types';
 import { updateUpcoming } from './upcoming';
 
 export const INITIAL_TRACKING: Tracking = {
@@ -49,6 +49,13 @@ function advanceTracking(
   const carriageway = updateCarriageway(tracking.carriageway, run, step);
   const upcoming = run
     ? null
-    : updateUpcoming(tracking.upcoming, step.fix, carriageway, context.index);
+    : updateUpcoming(getApproachedSection(tracking), step.fix, carriageway, context.index);
   return { tracking: { run, upcoming, carriageway }, events };
+}
+
+/** A pending run that position noise has undone leaves its section ahead of the vehicle. */
+function getApproachedSection({ run, upcoming }: Tracking): Upcoming | null {
+  if (run?.state !== 'pending') return upcoming;
+  const { fix } = run.anchor;
+  return { geometry: run.geometry, pose: fix, distanceM: 0, lastAheadTimeMs: fix.timeMs };
 }

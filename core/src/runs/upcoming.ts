@@ -7,8 +7,8 @@ import type { Section } from '../sections/section';
 import { findSectionsStartingNear, type SectionIndex } from '../sections/section-index';
 import type { Carriageway, Upcoming } from './run.types';
 
-const { searchRadiusM, approachDistanceM, selectAngleDeg, bendAngleDeg, keepAngleDeg } =
-  ENGINE_CONFIG.upcoming;
+const { searchRadiusM, approachDistanceM, selectAngleDeg, bendAngleDeg } = ENGINE_CONFIG.upcoming;
+const { keepAngleDeg, keepTimeoutS, keepTimeoutSPerM, keepRadiusM } = ENGINE_CONFIG.upcoming;
 const { straightZoneM, toleranceM } = ENGINE_CONFIG.gantry;
 
 interface UpcomingQuery {
@@ -80,8 +80,8 @@ function keepUpcoming(upcoming: Upcoming, fix: Fix): Upcoming | null {
   const isAhead = isWithinAngle(fix.headingDeg, bearingDeg, keepAngleDeg);
   const lastAheadTimeMs = isAhead ? fix.timeMs : upcoming.lastAheadTimeMs;
   const distanceM = -estimateRoadOffsetM(geometry.start, fix);
-  const { keepTimeoutS, keepRadiusM } = ENGINE_CONFIG.upcoming;
-  return calculateDurationS(lastAheadTimeMs, fix.timeMs) <= keepTimeoutS && distanceM <= keepRadiusM
+  const timeoutS = keepTimeoutS + keepTimeoutSPerM * Math.max(distanceM - approachDistanceM, 0);
+  return calculateDurationS(lastAheadTimeMs, fix.timeMs) <= timeoutS && distanceM <= keepRadiusM
     ? { geometry, pose: fix, distanceM, lastAheadTimeMs }
     : null;
 }
