@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { CarPanel } from '@/services/app-services';
@@ -9,6 +10,7 @@ import { EmptyMessage } from '../ui/EmptyMessage';
 import { HeadUnitRow } from './HeadUnitRow';
 
 const DISPLAY_HEIGHT = 232;
+const SIDEBAR_MIN_WINDOW_WIDTH = 480;
 
 interface HeadUnitProps {
   /** `undefined` while no phone is connected. */
@@ -18,16 +20,19 @@ interface HeadUnitProps {
 
 /** An approximation of the information template. In a car, the platform draws it. */
 export function HeadUnit({ panel, onMute }: HeadUnitProps): ReactElement {
+  const hasSidebar = useSafeAreaFrame().width >= SIDEBAR_MIN_WINDOW_WIDTH;
   return (
     <View id="head-unit" style={styles.bezel}>
       {panel ? (
         <View style={styles.display}>
-          <View style={styles.sidebar}>
-            <Icon name="speedometer" size={22} />
-            <Icon name="map" size={18} color={COLORS.switchTrack} />
-            <Icon name="musical-notes" size={18} color={COLORS.switchTrack} />
-            <Icon name="apps" size={18} color={COLORS.switchTrack} />
-          </View>
+          {hasSidebar && (
+            <View style={styles.sidebar}>
+              <Icon name="speedometer" size={22} />
+              <Icon name="map" size={18} color={COLORS.switchTrack} />
+              <Icon name="musical-notes" size={18} color={COLORS.switchTrack} />
+              <Icon name="apps" size={18} color={COLORS.switchTrack} />
+            </View>
+          )}
           <View style={styles.template}>
             <View style={styles.header}>
               <AppText variant="row">{panel.title}</AppText>
@@ -49,6 +54,8 @@ export function HeadUnit({ panel, onMute }: HeadUnitProps): ReactElement {
 
 const styles = StyleSheet.create({
   bezel: {
+    flexGrow: 1,
+    justifyContent: 'center',
     padding: 6,
     borderRadius: 18,
     borderWidth: 1,
@@ -56,6 +63,7 @@ const styles = StyleSheet.create({
     backgroundColor: HARDWARE_COLORS.bezel,
   },
   display: {
+    flexGrow: 1,
     flexDirection: 'row',
     minHeight: DISPLAY_HEIGHT,
     overflow: 'hidden',

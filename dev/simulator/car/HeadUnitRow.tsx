@@ -23,6 +23,7 @@ export function HeadUnitRow({ title, value }: CarPanelRow): ReactElement {
 
 const styles = StyleSheet.create({
   row: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 16,

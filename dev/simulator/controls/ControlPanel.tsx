@@ -33,20 +33,32 @@ export function ControlPanel({ style, onClose }: ControlPanelProps): ReactElemen
       ) : (
         <>
           <PanelHeader onClose={onClose} />
-          <ScrollView style={styles.scrollView} contentContainerStyle={styles.columns}>
-            <View style={styles.column}>
+          <ScrollView style={styles.scrollView} contentContainerStyle={styles.grid}>
+            <View style={styles.cell}>
               <DriveCard onChangeRoute={() => setPickerOpen(true)} />
-              <LocationCard />
-              <BillingCard />
-              <AppCard />
             </View>
             {!hasDeviceAdapters && (
-              <View style={styles.column}>
+              <View style={styles.cell}>
                 <CarDisplayCard />
+              </View>
+            )}
+            {!hasDeviceAdapters && (
+              <View style={styles.cell}>
                 <VoiceCard />
+              </View>
+            )}
+            <View style={styles.cell}>
+              <LocationCard />
+            </View>
+            {!hasDeviceAdapters && (
+              <View style={styles.cell}>
                 <PhoneCard />
               </View>
             )}
+            <View style={styles.cell}>
+              <BillingCard />
+              <AppCard />
+            </View>
           </ScrollView>
         </>
       )}
@@ -57,6 +69,6 @@ export function ControlPanel({ style, onClose }: ControlPanelProps): ReactElemen
 const styles = StyleSheet.create({
   panel: { justifyContent: 'center', backgroundColor: COLORS.page },
   scrollView: { flexGrow: 0 },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: 12, padding: 16, paddingTop: 0 },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 380, gap: 12 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12, padding: 16, paddingTop: 0 },
+  cell: { flexGrow: 1, flexShrink: 1, flexBasis: 380, gap: 12 },
 });

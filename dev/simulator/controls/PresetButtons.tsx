@@ -24,7 +24,7 @@ export function PresetButtons({ plan }: { plan: DrivePlan }): ReactElement {
         <ControlButton
           key={preset}
           {...PRESET_LABELS[preset]}
-          isSelected={preset === plan.preset && plan.speedKmh === undefined}
+          isSelected={preset === plan.preset}
           onPress={() => startDrive({ sections: plan.sections, preset })}
           style={styles.button}
         />

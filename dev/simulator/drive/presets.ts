@@ -29,6 +29,8 @@ const RAMP_FRACTION = 0.2;
 const TUNNEL_START_FRACTION = 0.1;
 const TUNNEL_END_FRACTION = 0.4;
 
+const MAX_TUNNEL_LENGTH_M = 2000;
+
 export function createPresetRoute(sections: Section[], preset: PresetName, leadInM: number): Route {
   if (preset === 'exitRamp') {
     return createRoute(sections.slice(0, 1), { leadInM, exitRampFraction: RAMP_FRACTION });
@@ -41,10 +43,11 @@ export function createPresetRoute(sections: Section[], preset: PresetName, leadI
 
 export function createPresetTunnels(route: Route, preset: PresetName): Interval[] {
   if (preset !== 'tunnel') return [];
-  return route.sections.map((section) => ({
-    startM: interpolateInterval(section, TUNNEL_START_FRACTION),
-    endM: interpolateInterval(section, TUNNEL_END_FRACTION),
-  }));
+  return route.sections.map((section) => {
+    const startM = interpolateInterval(section, TUNNEL_START_FRACTION);
+    const endM = interpolateInterval(section, TUNNEL_END_FRACTION);
+    return { startM, endM: Math.min(endM, startM + MAX_TUNNEL_LENGTH_M) };
+  });
 }
 
 /** The speed is relative to the limit of the current section, or of the next one. */

@@ -33,4 +33,4 @@ export function DeviceToolbar({ selection, onChange }: DeviceToolbarProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ toolbar: { flexDirection: 'row', gap: 8 } });
+const styles = StyleSheet.create({ toolbar: { flexDirection: 'row', gap: 8, width: 310 } });

@@ -30,7 +30,7 @@ export function ControlCard({ title, icon, accessory, children }: ControlCardPro
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    justifyContent: 'space-around',
+    justifyContent: 'space-between',
     gap: 8,
     paddingHorizontal: 16,
     paddingVertical: 12,
