@@ -148,9 +148,7 @@ describe('the Android project', () => {
   });
 
   test('declares the poi category for Android Auto', () => {
-    expect(readText('android/gradle.properties')).toMatch(
-      /^ReactNativeAutoPlay_androidAutoAppCategory=poi$/m,
-    );
+    expect(readText('android/gradle.properties')).toMatch(/^androidAutoAppCategory=poi$/m);
   });
 
   test("keeps the car library's class names in a minified build", () => {
