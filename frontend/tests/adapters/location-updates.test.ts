@@ -184,6 +184,19 @@ describe('sources', () => {
       expect(getSourceCounts()).toEqual({ task: 0, watcher: 1 });
     });
 
+    test('a watcher that the paused Activity stopped is restarted', async () => {
+      await startUpdates('foreground');
+      sources.watchers.clear();
+      await setAppState('background');
+      expect(getSourceCounts()).toEqual({ task: 0, watcher: 1 });
+    });
+
+    test('a watcher that is stopped on entering the background is not restarted', async () => {
+      await startUpdates('foreground');
+      await Promise.all([setAppState('background'), location.stopUpdates()]);
+      expect(Location.watchPositionAsync).toHaveBeenCalledTimes(1);
+    });
+
     test('reopening a closed app in the same process restores the task', async () => {
       await startUpdates('background');
       await setAppState('background');

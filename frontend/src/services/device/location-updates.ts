@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import * as Location from 'expo-location';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { LocationService, LocationUpdateOptions } from '../app-services';
 import { ignoreError } from './ignore-error';
 import { convertLocationsToFixes } from './location-fixes';
@@ -50,11 +50,19 @@ export function createLocationUpdates(): Pick<LocationService, 'startUpdates' | 
       await replaceSource(options);
   }
 
+  /** On Android expo-location pauses a watcher with the Activity, although a car can still need it. */
+  async function restartWatcher(): Promise<void> {
+    if (Platform.OS === 'android' && requestedOptions?.mode === 'foreground') {
+      await replaceSource(requestedOptions);
+    }
+  }
+
   setLocationTaskListener(emitLocations);
   // Stops a task that an earlier process left registered.
   applyOptions(null).catch(ignoreError);
   AppState.addEventListener('change', (appState) => {
     if (appState === 'active') mutex.runExclusive(restoreTask).catch(ignoreError);
+    if (appState === 'background') mutex.runExclusive(restartWatcher).catch(ignoreError);
   });
 
   return { startUpdates: applyOptions, stopUpdates: () => applyOptions(null) };
