@@ -13,7 +13,7 @@ export function VoiceCard(): ReactElement {
   const phrases = useStore(useSession().fakes.speech.state, (state) => state.phrases);
   const rows = phrases.map(({ text }, index) => (
     <View key={index} style={[styles.row, index === phrases.length - 1 && styles.latestRow]}>
-      <AppText variant="caption" isSecondary>
+      <AppText variant="caption" isSecondary style={styles.number}>
         {index + 1}
       </AppText>
       <AppText style={styles.text}>{text}</AppText>
@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
     borderRadius: 12,
   },
   latestRow: { backgroundColor: COLORS.tones.neutral.border },
+  number: { fontVariant: ['tabular-nums'] },
   text: { flex: 1 },
 });

@@ -14,7 +14,7 @@ interface ControlCardProps {
 
 export function ControlCard({ title, icon, accessory, children }: ControlCardProps): ReactElement {
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, children !== undefined && styles.stretched]}>
       <View style={styles.header}>
         <Icon name={icon} size={16} />
         <AppText role="heading" variant="label" isSecondary style={styles.title}>
@@ -28,13 +28,8 @@ export function ControlCard({ title, icon, accessory, children }: ControlCardPro
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexGrow: 1,
-    justifyContent: 'space-between',
-    gap: 8,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
-  },
+  stretched: { flexGrow: 1, justifyContent: 'space-between' },
+  card: { gap: 8, paddingHorizontal: 16, paddingVertical: 12 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, minHeight: 22 },
   title: { flexGrow: 1 },
   accessory: { flexDirection: 'row', alignItems: 'center', gap: 8 },
