@@ -154,6 +154,30 @@ describe('with the while-in-use permission', () => {
   });
 });
 
+describe('after the user closes the app and its process survives', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await launchOnboardedApp();
+    await setForeground(app, false);
+    app.services.location.state.getState().subscription.onInterrupt();
+  });
+
+  test('monitoring is suspended', () => {
+    expect(getMonitoring(app)).toEqual({ status: 'suspended', mode: null });
+  });
+
+  test('a launch from the car subscribes again', () => {
+    app.services.carDisplay.setConnected(true);
+    expect(app.services.location.getMode()).not.toBeNull();
+  });
+
+  test('reopening the app restores background mode', async () => {
+    await setForeground(app, true);
+    expect(getMonitoring(app)).toEqual({ status: 'active', mode: 'background' });
+  });
+});
+
 describe('on a launch from the car, where background mode is refused', () => {
   let app;
 

@@ -20,6 +20,8 @@ export interface LocationUpdateOptions {
   notification: { title: string; body: string };
   /** Receives each batch as delivered: it can be stale, duplicated or out of order. */
   onFixes: (fixes: Fix[]) => void;
+  /** Called when the system ends background mode: the user closed the app, and Android kept its process. */
+  onInterrupt: () => void;
 }
 
 export interface LocationService {

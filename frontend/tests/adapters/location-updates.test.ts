@@ -1,19 +1,24 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { createDeviceLocation } from '@/services/device/location.service';
+import { LocationTaskCleanup } from '../../modules/location-task-cleanup';
 import { createLocation, mockLocationSources } from './support/location-mock';
 import { describePlatform, flushPromises, mockAppState } from './support/platform';
 
 jest.mock('expo-location');
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('../../modules/location-task-cleanup', () => ({
+  LocationTaskCleanup: { addListener: jest.fn() },
+}));
 
 // Read before any adapter exists: importing the module must define the task.
 const [taskName, executeTask] = TaskManager.defineTask.mock.calls[0];
 const notification = { title: 'Tratta', body: 'Monitoring sections' };
 const onFixes = jest.fn();
+const onInterrupt = jest.fn();
 let location, setAppState, sources;
 
-const startUpdates = (mode) => location.startUpdates({ mode, notification, onFixes });
+const startUpdates = (mode) => location.startUpdates({ mode, notification, onFixes, onInterrupt });
 const emitTaskLocations = (locations) => executeTask({ data: { locations }, error: null });
 const getSourceCounts = () => ({
   task: Number(sources.isTaskStarted),
@@ -197,12 +202,11 @@ describe('sources', () => {
       expect(Location.watchPositionAsync).toHaveBeenCalledTimes(1);
     });
 
-    test('reopening a closed app in the same process restores the task', async () => {
+    test('closing the app interrupts background mode', async () => {
       await startUpdates('background');
-      await setAppState('background');
-      sources.isTaskStarted = false;
-      await setAppState('active');
-      expect(sources.isTaskStarted).toBe(true);
+      const [, emitTasksUnregistered] = LocationTaskCleanup.addListener.mock.lastCall;
+      emitTasksUnregistered();
+      expect(onInterrupt).toHaveBeenCalledTimes(1);
     });
   });
 });

@@ -27,7 +27,7 @@ export function setLocationTaskListener(listener: LocationsListener): void {
   taskListener = listener;
 }
 
-export function isLocationTaskStarted(): Promise<boolean> {
+function isLocationTaskStarted(): Promise<boolean> {
   return Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME);
 }
 

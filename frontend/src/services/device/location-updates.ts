@@ -1,11 +1,11 @@
 import { Mutex } from 'async-mutex';
 import * as Location from 'expo-location';
 import { AppState, Platform } from 'react-native';
+import { LocationTaskCleanup } from '../../../modules/location-task-cleanup';
 import type { LocationService, LocationUpdateOptions } from '../app-services';
 import { ignoreError } from './ignore-error';
 import { convertLocationsToFixes } from './location-fixes';
 import {
-  isLocationTaskStarted,
   SAMPLING_OPTIONS,
   setLocationTaskListener,
   startLocationTask,
@@ -43,13 +43,6 @@ export function createLocationUpdates(): Pick<LocationService, 'startUpdates' | 
     return mutex.runExclusive(() => replaceSource(options));
   }
 
-  /** Closing the app unregisters the task, but Android can keep the process for the next launch. */
-  async function restoreTask(): Promise<void> {
-    const options = requestedOptions;
-    if (options?.mode === 'background' && !(await isLocationTaskStarted()))
-      await replaceSource(options);
-  }
-
   /** On Android expo-location pauses a watcher with the Activity, although a car can still need it. */
   async function restartWatcher(): Promise<void> {
     if (Platform.OS === 'android' && requestedOptions?.mode === 'foreground') {
@@ -60,8 +53,10 @@ export function createLocationUpdates(): Pick<LocationService, 'startUpdates' | 
   setLocationTaskListener(emitLocations);
   // Stops a task that an earlier process left registered.
   applyOptions(null).catch(ignoreError);
+  LocationTaskCleanup?.addListener('onTasksUnregistered', () => {
+    if (requestedOptions?.mode === 'background') requestedOptions.onInterrupt();
+  });
   AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') mutex.runExclusive(restoreTask).catch(ignoreError);
     if (appState === 'background') mutex.runExclusive(restartWatcher).catch(ignoreError);
   });
 

@@ -14,8 +14,8 @@ interface SubscriptionRequest {
 
 interface SubscriptionListeners {
   onFixes: (fixes: Fix[]) => void;
-  /** Called when a failed start has changed the mode. */
-  onStartFailure: () => void;
+  /** Called when a failed start or an interruption has changed the mode. */
+  onFailure: () => void;
 }
 
 export interface LocationSubscription {
@@ -29,7 +29,7 @@ export interface LocationSubscription {
 
 export function createLocationSubscription(
   { lifecycle, location }: AppServices,
-  { onFixes, onStartFailure }: SubscriptionListeners,
+  { onFixes, onFailure }: SubscriptionListeners,
 ): LocationSubscription {
   let request: SubscriptionRequest | null = null;
   let activeOptions: LocationUpdateOptions | null = null;
@@ -42,15 +42,18 @@ export function createLocationSubscription(
         // A batch can still arrive while the stop is being applied.
         if (request) onFixes(fixes);
       },
+      onInterrupt: handleFailure,
     };
     activeOptions = options;
-    location.startUpdates(options).catch(() => {
+    location.startUpdates(options).catch(handleFailure);
+
+    function handleFailure(): void {
       if (activeOptions !== options) return;
       activeOptions = null;
       // Android refuses background mode without an active Activity, as on a launch from the car.
       if (mode === 'background') startUpdates('foreground', language);
-      onStartFailure();
-    });
+      onFailure();
+    }
   }
 
   function restartUpdates(): void {

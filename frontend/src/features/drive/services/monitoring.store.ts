@@ -39,7 +39,7 @@ export function createMonitoringStore(
       watchdog.resetTimeouts();
       drive.processFixes(fixes);
     },
-    onStartFailure: updateStatus,
+    onFailure: updateStatus,
   });
   const watchdog = createLocationWatchdog(clock, locationAccess, subscription);
   const ticks = createTickSubscription(clock, handleTick);
