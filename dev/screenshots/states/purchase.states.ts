@@ -1,5 +1,6 @@
 import { defineStates } from '../screen-state';
 import { pressControl } from '../steps/control-steps';
+import { DRIVE_SITUATIONS } from '../steps/drive-situations';
 import { finishFirstRun, runInSession, setBilling } from '../steps/simulator-steps';
 import { ALL_VARIANTS } from '../variants';
 
@@ -9,7 +10,7 @@ const RESTORE_STEP = pressControl(({ premium }) => premium.restore);
 
 export const PURCHASE_STATES = defineStates(
   'purchase',
-  [finishFirstRun()],
+  [finishFirstRun(), ...DRIVE_SITUATIONS.idle],
   [
     {
       name: 'loading-price',
