@@ -4,7 +4,7 @@ export type ThemeMode = 'day' | 'night';
 
 export type Tone = SpeedStatus | 'neutral';
 
-export interface ToneColors {
+interface ToneColors {
   text: string;
   icon: string;
   arc: string;

@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, Easing, Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { useI18n } from '@/i18n/use-i18n';
 import { useCloseScreen } from '@/navigation/use-close-screen';
@@ -28,10 +27,9 @@ function PressProgress(): ReactElement {
   return <Animated.View style={[styles.progress, { width }]} />;
 }
 
-/** Covers the HUD. Its hint is not mirrored, because whoever touches the phone looks at the phone. */
+/** The whole screen is its button. Its hint is not mirrored, because whoever touches the phone looks at the phone. */
 export function HudExitControl(): ReactElement {
   const { hud } = useI18n().messages;
-  const insets = useSafeAreaInsets();
   const closeScreen = useCloseScreen();
   const [phase, setPhase] = useState<'hint' | 'pressing' | 'hidden'>('hint');
 
@@ -42,17 +40,7 @@ export function HudExitControl(): ReactElement {
   }, [phase]);
 
   return (
-    <Pressable
-      role="button"
-      aria-label={hud.exit}
-      accessibilityActions={[{ name: 'activate' }, { name: 'escape' }]}
-      onAccessibilityAction={closeScreen}
-      delayLongPress={EXIT_PRESS_DURATION_MS}
-      onLongPress={closeScreen}
-      onPressIn={() => setPhase('pressing')}
-      onPressOut={() => setPhase('hint')}
-      style={[StyleSheet.absoluteFill, styles.control, { paddingTop: insets.top + SPACING.tight }]}
-    >
+    <>
       {phase !== 'hidden' && (
         <View style={styles.hint}>
           {phase === 'pressing' && <PressProgress />}
@@ -66,13 +54,30 @@ export function HudExitControl(): ReactElement {
           </AppText>
         </View>
       )}
-    </Pressable>
+      <Pressable
+        role="button"
+        aria-label={hud.exit}
+        accessibilityActions={[{ name: 'activate' }, { name: 'escape' }]}
+        onAccessibilityAction={closeScreen}
+        delayLongPress={EXIT_PRESS_DURATION_MS}
+        onLongPress={closeScreen}
+        onPressIn={() => setPhase('pressing')}
+        onPressOut={() => setPhase('hint')}
+        style={[StyleSheet.absoluteFill, styles.button]}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  control: { alignItems: 'center' },
-  hint: { overflow: 'hidden', borderRadius: RADII.pill, backgroundColor: HUD_COLORS.track },
+  button: { zIndex: 1 },
+  hint: {
+    alignSelf: 'center',
+    marginTop: SPACING.tight,
+    overflow: 'hidden',
+    borderRadius: RADII.pill,
+    backgroundColor: HUD_COLORS.track,
+  },
   hintText: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.small },
   progress: {
     position: 'absolute',

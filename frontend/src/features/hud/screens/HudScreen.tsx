@@ -23,18 +23,17 @@ export function HudScreen(): ReactElement {
   useFocusEffect(useRuntime().screen.acquireMaxBrightness);
 
   return (
-    <View style={styles.screen}>
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+      ]}
+    >
       <StatusBar hidden />
-      <View
-        testID="hud-mirror"
-        style={[
-          styles.mirror,
-          { marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left },
-        ]}
-      >
+      <HudExitControl />
+      <View testID="hud-mirror" style={styles.mirror}>
         <LiveFigures />
       </View>
-      <HudExitControl />
     </View>
   );
 }

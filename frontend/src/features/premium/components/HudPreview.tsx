@@ -26,8 +26,8 @@ export function HudPreview(): ReactElement {
 
 const styles = StyleSheet.create({
   preview: {
-    height: 150,
-    padding: 12,
+    height: 132,
+    padding: 10,
     borderRadius: RADII.card,
     backgroundColor: HUD_COLORS.background,
   },

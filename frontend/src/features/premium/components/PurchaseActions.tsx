@@ -5,36 +5,7 @@ import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { Notice } from '@/components/ui/Notice';
 import { useI18n } from '@/i18n/use-i18n';
 import { useRuntime } from '@/runtime/runtime.context';
-import { TRANSACTION_TONES } from '../utils/transaction-tones';
-
-const TONE_ICONS = {
-  green: 'checkmark-circle',
-  amber: 'time-outline',
-  neutral: 'information-circle-outline',
-  red: 'alert-circle-outline',
-} as const;
-
-function PurchaseNotice(): ReactElement | null {
-  const { messages } = useI18n();
-  const { price, transaction } = useStore(useRuntime().premium);
-  const tone = TRANSACTION_TONES[transaction];
-
-  if (transaction !== 'idle' && tone) {
-    return (
-      <Notice
-        icon={TONE_ICONS[tone]}
-        tone={tone}
-        title={messages.premium.transaction[transaction]}
-      />
-    );
-  }
-  if (price.status === 'unavailable') {
-    return (
-      <Notice icon="cloud-offline-outline" tone="amber" title={messages.premium.storeUnavailable} />
-    );
-  }
-  return null;
-}
+import { usePurchaseNotice } from '../hooks/use-purchase-notice';
 
 function BuyButton(): ReactElement {
   const { messages } = useI18n();
@@ -63,11 +34,12 @@ export function PurchaseActions(): ReactElement {
   const { messages } = useI18n();
   const { premium } = useRuntime();
   const transaction = useStore(premium, (state) => state.transaction);
+  const notice = usePurchaseNotice();
   const isRestoring = transaction === 'restoring';
 
   return (
     <>
-      <PurchaseNotice />
+      {notice && <Notice {...notice} />}
       <ButtonGroup>
         <BuyButton />
         <Button

@@ -1,10 +1,9 @@
 import type { PurchaseOutcome } from '@/services/app-services';
 import type { ReadableStore } from '@/state/readable-store';
 
-export type PriceState =
-  { status: 'loading' | 'unavailable' } | { status: 'loaded'; price: string };
+type PriceState = { status: 'loading' | 'unavailable' } | { status: 'loaded'; price: string };
 
-export type RestoreResult = 'restored' | 'nothingToRestore' | 'restoreFailed';
+type RestoreResult = 'restored' | 'nothingToRestore' | 'restoreFailed';
 
 export type TransactionStatus =
   'idle' | 'buying' | PurchaseOutcome | 'purchaseFailed' | 'restoring' | RestoreResult;

@@ -16,7 +16,7 @@ export interface UserSectionRecord extends Omit<SectionIdentity, 'id'> {
 export type RecordChanges = Partial<Pick<UserSectionRecord, 'favourite' | 'muted' | 'note'>>;
 
 /** With `unreadable` and `newerFormat` the stored file is left as it is, and edits stay in memory. */
-export type RecordsStorageError = 'writeFailed' | 'unreadable' | 'newerFormat';
+type RecordsStorageError = 'writeFailed' | 'unreadable' | 'newerFormat';
 
 export interface RecordsState {
   /** Keyed by section id. It includes edits that are not stored yet. */

@@ -1,7 +1,7 @@
 import type { Section } from '@tratta/core';
 import type { ReadableStore } from '@/state/readable-store';
 
-export interface DatabaseMeta {
+interface DatabaseMeta {
   version: number;
   downloadedAt: string;
   etag: string;
