@@ -8,7 +8,7 @@ export const ENGINE_CONFIG = {
     positionToleranceM: 10,
     maxSpeedMps: 100,
     maxAccelerationMps2: 4,
-    /** Largest angle between a fix's heading and the bearing to the next fix. */
+    /** Largest angle between a fix's heading and the bearing to a next fix that has none. */
     maxTurnDeg: 60,
     /** This many rejected fixes that agree with each other replace the last accepted one. */
     recoveryFixCount: 5,
@@ -60,6 +60,9 @@ export const ENGINE_CONFIG = {
     maxEntryAngleDeg: 45,
     /** A heading further than this from the path's belongs to the opposite carriageway. */
     oppositeAngleDeg: 110,
+    /** A join this soon after an approach from within this distance counts as an entry. */
+    finalApproachTimeoutS: 15,
+    finalApproachM: 400,
     joinRadiusM: 40,
     maxJoinAngleDeg: 25,
     offRouteDistanceM: 150,
@@ -70,6 +73,8 @@ export const ENGINE_CONFIG = {
   },
   upcoming: {
     searchRadiusM: 20_000,
+    /** A longer search covers a circle of this radius, shifted ahead, to bound its cost. */
+    maxQueryRadiusM: 11_000,
     approachDistanceM: 2000,
     /** A start gantry is selected within this angle of the heading and of its own direction. */
     selectAngleDeg: 45,

@@ -51,6 +51,12 @@ test.each([{ northM: 60 }, { northM: -60 }, { northM: 20_000 }, { eastM: 500 }])
   },
 );
 
+test.each([2, 9])('%i fixes displaced around the start gantry do not lose the run', (fixCount) => {
+  const fixes = displaceFixes(createSteadyFixes(), 35 - fixCount, 34, { eastM: 70 });
+
+  expect(runFixes(fixes).results).toMatchObject(EXPECTED_RESULTS);
+});
+
 test('ten fixes that jump beyond the end gantry do not end the run', () => {
   const fixes = displaceFixes(createSteadyFixes(), 200, 209, { northM: 5100 });
 

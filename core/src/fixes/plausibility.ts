@@ -1,6 +1,12 @@
 import { ENGINE_CONFIG } from '../config';
 import { calculateDurationS } from '../figures/units';
-import { isWithinAngle, measureDisplacement } from '../geometry/planar';
+import {
+  calculateDeviationDeg,
+  isWithinAngle,
+  measureDisplacement,
+  RADIANS_PER_DEGREE,
+  type Displacement,
+} from '../geometry/planar';
 import type { Fix } from './fix';
 import { isGap } from './gps-gap';
 import { isAboveEntrySpeed } from './motion';
@@ -34,15 +40,29 @@ export function isPlausibleStep(from: Fix, to: Fix): boolean {
   if (!isPossibleStep(from, to)) return false;
   if (from.speedMps === null || isGap(from.timeMs, to.timeMs)) return true;
 
-  const { distanceM, bearingDeg } = measureDisplacement(from, to);
+  const step = measureDisplacement(from, to);
   const durationS = calculateDurationS(from.timeMs, to.timeMs);
   const toleranceM =
     calculateNoiseToleranceM(from, to) + (maxAccelerationMps2 * durationS * durationS) / 2;
   const endSpeedMps = to.speedMps ?? from.speedMps;
-  const hasDirection = distanceM > toleranceM && isAboveEntrySpeed(from);
   return (
-    distanceM >= Math.min(from.speedMps, endSpeedMps) * durationS - toleranceM &&
-    distanceM <= Math.max(from.speedMps, endSpeedMps) * durationS + toleranceM &&
-    (!hasDirection || isWithinAngle(from.headingDeg, bearingDeg, maxTurnDeg))
+    step.distanceM >= Math.min(from.speedMps, endSpeedMps) * durationS - toleranceM &&
+    step.distanceM <= Math.max(from.speedMps, endSpeedMps) * durationS + toleranceM &&
+    isAlongHeadings(from, to, step, toleranceM)
+  );
+}
+
+/** True when the bearing of `step` lies between the two headings, to within `toleranceM`. */
+function isAlongHeadings(from: Fix, to: Fix, step: Displacement, toleranceM: number): boolean {
+  if (from.headingDeg === null || step.distanceM <= toleranceM || !isAboveEntrySpeed(from))
+    return true;
+  if (to.headingDeg === null) return isWithinAngle(from.headingDeg, step.bearingDeg, maxTurnDeg);
+
+  const halfTurnDeg = calculateDeviationDeg(to.headingDeg, from.headingDeg) / 2;
+  const toleranceDeg = Math.asin(toleranceM / step.distanceM) / RADIANS_PER_DEGREE;
+  return isWithinAngle(
+    from.headingDeg + halfTurnDeg,
+    step.bearingDeg,
+    Math.abs(halfTurnDeg) + toleranceDeg,
   );
 }

@@ -1,4 +1,5 @@
 import { ENGINE_CONFIG } from '../config';
+import { isValidPosition } from '../geometry/coordinates';
 import type { Fix } from './fix';
 
 const { maxAccuracyM, maxSpeedMps } = ENGINE_CONFIG.fix;
@@ -7,9 +8,9 @@ const { maxAccuracyM, maxSpeedMps } = ENGINE_CONFIG.fix;
 export function sanitizeFix(fix: Fix): Fix | null {
   const { lat, lon, timeMs } = fix;
   // Receivers report (0, 0) when they have no position.
-  const isPositionValid = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
+  const hasPosition = isValidPosition(lat, lon) && (lat !== 0 || lon !== 0);
   const accuracyM = discardOutOfRange(fix.accuracyM, Infinity);
-  if (!isPositionValid || !Number.isFinite(timeMs) || (accuracyM ?? 0) > maxAccuracyM) return null;
+  if (!hasPosition || !Number.isFinite(timeMs) || (accuracyM ?? 0) > maxAccuracyM) return null;
   return {
     lat,
     lon,

@@ -17,7 +17,7 @@ export interface PlaneScale {
   mPerDegreeLon: number;
 }
 
-interface Displacement {
+export interface Displacement {
   distanceM: number;
   /** Clockwise from north, in [-180, 180]. */
   bearingDeg: number;

@@ -16,7 +16,7 @@ import type { Crossing, Run } from './run.types';
 const { maxEntryAngleDeg, offRouteTimeoutS } = ENGINE_CONFIG.run;
 const { radiusM } = ENGINE_CONFIG.gantry;
 
-interface RunUpdate {
+export interface RunUpdate {
   run: Run | null;
   events: RunEvent[];
 }

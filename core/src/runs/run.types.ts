@@ -57,4 +57,6 @@ export interface Tracking {
   run: Run | null;
   upcoming: Upcoming | null;
   carriageway: Carriageway;
+  /** The last fix that was shortly before a start gantry and in line with it. */
+  approachFix: Fix | null;
 }

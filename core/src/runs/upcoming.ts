@@ -2,12 +2,18 @@ import { ENGINE_CONFIG } from '../config';
 import { calculateDurationS } from '../figures/units';
 import type { Fix } from '../fixes/fix';
 import { estimateRoadOffsetM, isBeforeGantry, type Gantry } from '../geometry/gantry';
-import { isWithinAngle, measureDisplacement, type Pose } from '../geometry/planar';
+import {
+  isWithinAngle,
+  measureDisplacement,
+  translatePosition,
+  type Pose,
+} from '../geometry/planar';
 import type { Section } from '../sections/section';
 import { findSectionsStartingNear, type SectionIndex } from '../sections/section-index';
 import type { Carriageway, Upcoming } from './run.types';
 
-const { searchRadiusM, approachDistanceM, selectAngleDeg, bendAngleDeg } = ENGINE_CONFIG.upcoming;
+const { searchRadiusM, maxQueryRadiusM, approachDistanceM } = ENGINE_CONFIG.upcoming;
+const { selectAngleDeg, bendAngleDeg, sharpBendDeg } = ENGINE_CONFIG.upcoming;
 const { keepAngleDeg, keepTimeoutS, keepTimeoutSPerM, keepRadiusM } = ENGINE_CONFIG.upcoming;
 const { straightZoneM, toleranceM } = ENGINE_CONFIG.gantry;
 
@@ -30,7 +36,7 @@ export function updateUpcoming(
     current && index.geometries.has(current.geometry) ? keepUpcoming(current, fix) : null;
   const knownSection = lastDriven?.section ?? null;
   // In a hairpin bend, the heading alone can point at the opposite carriageway.
-  if (!knownSection && Math.abs(bendDeg) > ENGINE_CONFIG.upcoming.sharpBendDeg) return kept;
+  if (!knownSection && Math.abs(bendDeg) > sharpBendDeg) return kept;
 
   const query = { pose: fix, timeMs: fix.timeMs, knownSection, index };
   const nearer = findUpcoming(query, kept?.distanceM);
@@ -47,12 +53,16 @@ export function findUpcoming(
   maxDistanceM: number = searchRadiusM,
 ): Upcoming | null {
   if (pose.headingDeg === null) return null;
+  const radiusM = Math.min(maxDistanceM, maxQueryRadiusM);
+  const shift = { distanceM: maxDistanceM - radiusM, bearingDeg: pose.headingDeg };
+  const center = { ...translatePosition(pose, shift), headingDeg: pose.headingDeg };
+
   let nearest: Upcoming | null = null;
-  for (const geometry of findSectionsStartingNear(index, pose, maxDistanceM, keepAngleDeg)) {
+  for (const geometry of findSectionsStartingNear(index, center, radiusM, keepAngleDeg)) {
     const isSameRoad = geometry.section.road === knownSection?.road;
     if (isSameRoad && geometry.section.direction !== knownSection.direction) continue;
-    if (!isLeadingToGantry(pose, geometry.start, isSameRoad ? bendAngleDeg : selectAngleDeg))
-      continue;
+    const maxAngleDeg = isSameRoad ? bendAngleDeg : selectAngleDeg;
+    if (!isLeadingToGantry(pose, geometry.start, maxAngleDeg)) continue;
 
     const distanceM = -estimateRoadOffsetM(geometry.start, pose);
     // The database does not say which roads connect, so another road counts only when it is near.

@@ -1,9 +1,23 @@
 import { z } from 'zod';
+import { isValidPosition, MAX_LATITUDE_DEG, MAX_LONGITUDE_DEG } from '../geometry/coordinates';
 
 const MAX_SECTION_COUNT = 5000;
 
-const latitudeSchema = z.number().min(-90).max(90);
-const longitudeSchema = z.number().min(-180).max(180);
+const latitudeSchema = z.number().min(-MAX_LATITUDE_DEG).max(MAX_LATITUDE_DEG);
+const longitudeSchema = z.number().min(-MAX_LONGITUDE_DEG).max(MAX_LONGITUDE_DEG);
+
+// A schema per vertex would take half of the time that loading the database takes without a JIT.
+const pathSchema = z.custom<[number, number][]>(
+  (path) => Array.isArray(path) && path.length >= 2 && path.every(isValidVertex),
+  'Expected at least 2 [lat, lon] vertices, with lat in [-90, 90] and lon in [-180, 180]',
+);
+
+function isValidVertex(vertex: unknown): boolean {
+  if (!Array.isArray(vertex) || vertex.length !== 2) return false;
+  const lat: unknown = vertex[0];
+  const lon: unknown = vertex[1];
+  return typeof lat === 'number' && typeof lon === 'number' && isValidPosition(lat, lon);
+}
 
 const sectionSchema = z.object({
   id: z.string().min(1),
