@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   overlay: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', overflow: 'hidden' },
   sheet: {
     width: '100%',
-    maxWidth: 560,
+    maxWidth: 580,
     flexShrink: 1,
     borderWidth: 1,
     borderBottomWidth: 0,
