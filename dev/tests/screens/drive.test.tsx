@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { setForeground } from '../support/launch-app';
+import { launchOnboardedApp, relaunchApp, setForeground } from '../support/launch-app';
 import { createTestSection, FIRST_SECTION } from '../support/test-sections';
-import { pressControl, renderOnboardedApp, runAndSettle } from './render-app';
+import { pressControl, renderApp, renderOnboardedApp, runAndSettle } from './render-app';
 import './setup';
 
 async function renderDriveAt(distanceM, speedKmh, options = {}) {
@@ -43,6 +43,16 @@ describe('before a section', () => {
 });
 
 describe('in a section', () => {
+  test('acceptance check 3: a later run offline detects the entry and updates the figures', async () => {
+    const { vehicle } = await renderApp(
+      await relaunchApp(await launchOnboardedApp(), { isOnline: false }),
+    );
+    await runAndSettle(() => vehicle.driveTo(1000, 120));
+    expect(screen.getByLabelText('Remaining, 9.0 kilometres')).toBeOnTheScreen();
+    await runAndSettle(() => vehicle.driveTo(2000, 120));
+    expect(screen.getByLabelText('Remaining, 8.0 kilometres')).toBeOnTheScreen();
+  });
+
   test('each figure is labelled with its unit', async () => {
     await renderDriveAt(5000, 144);
     expect(screen.getByLabelText('Average, 144 kilometres per hour')).toBeOnTheScreen();
