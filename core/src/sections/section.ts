@@ -30,7 +30,7 @@ const sectionSchema = z.object({
   endLat: latitudeSchema,
   endLon: longitudeSchema,
   /** `[lat, lon]` vertices in driving order. */
-  path: z.array(z.tuple([latitudeSchema, longitudeSchema])).min(2),
+  path: pathSchema,
   lengthM: z.number().positive(),
   limitKmh: z.number().positive(),
   active: z.boolean(),
