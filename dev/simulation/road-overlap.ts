@@ -3,6 +3,8 @@ import { calculateDistanceM, type Pose } from './geodesy';
 import { createRoute, getRoutePose, type Interval, type Route } from './route';
 
 const SAMPLE_SPACING_M = 25;
+/** The 60 m detection radius, plus a lane offset and the receiver error. */
+const GANTRY_RADIUS_M = 80;
 
 interface OverlapTolerance {
   distanceM: number;
@@ -50,4 +52,11 @@ export function isOverlappingSection(
     .some((sectionPose) =>
       roadPoses.some((roadPose) => arePosesOverlapping(roadPose, sectionPose, tolerance)),
     );
+}
+
+export function isPassingEndGantry(route: Route, interval: Interval, section: Section): boolean {
+  const gantry = { lat: section.endLat, lon: section.endLon };
+  return sampleRoutePoses(route, interval).some(
+    (pose) => calculateDistanceM(pose, gantry) <= GANTRY_RADIUS_M,
+  );
 }

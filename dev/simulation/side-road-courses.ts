@@ -5,7 +5,7 @@ import { createSectionCourse, getRouteSection, type Course } from './courses';
 import { translatePosition } from './geodesy';
 import { createPolyline } from './polyline';
 import type { Random } from './random';
-import { isOverlappingSection, sampleRoutePoses } from './road-overlap';
+import { isOverlappingSection, isPassingEndGantry, sampleRoutePoses } from './road-overlap';
 import {
   appendExitRamp,
   getRoutePose,
@@ -47,6 +47,7 @@ export function createExitRampCourse(
   const rampEnd = { startM: route.lengthM - OFF_ROUTE_LENGTH_M, endM: route.lengthM };
   const hasOverlap =
     isOverlappingSection(route, ramp, sections) ||
+    isPassingEndGantry(route, ramp, section) ||
     isOverlappingSection(route, rampEnd, [section], OFF_ROUTE_TOLERANCE);
   return hasOverlap ? createExitRampCourse(sections, section, random) : { ...course, route };
 }
