@@ -25,7 +25,7 @@ function startProcess(entryPath, args, userDirectory) {
   return { child, resultPromise };
 }
 
-function runCommand(name, args, directory) {
+function runCommandProcess(name, args, directory) {
   return startProcess(`commands/${name}.ts`, ['--data', '.', ...args], directory).resultPromise;
 }
 
@@ -38,7 +38,7 @@ describe('sections:diff', () => {
     const directory = createDataDirectory([createRow()]);
     writeFileSync(join(directory, 'register.json'), formatRegister(createNote()));
 
-    const result = await runCommand('diff', ['register.json'], directory);
+    const result = await runCommandProcess('diff', ['register.json'], directory);
 
     expect(result).toMatchObject({ exitCode: 0, stdout: expect.stringMatching(/^No difference/) });
   });
@@ -47,7 +47,11 @@ describe('sections:diff', () => {
     const register = formatRegister(createNote({ endPost: '21+000' }));
     const url = await startLoopbackServer((_request, response) => response.end(register));
 
-    const result = await runCommand('diff', ['--url', url], createDataDirectory([createRow()]));
+    const result = await runCommandProcess(
+      'diff',
+      ['--url', url],
+      createDataDirectory([createRow()]),
+    );
 
     expect(result).toMatchObject({ exitCode: 1, stdout: expect.stringMatching(/^moved first/) });
   });
@@ -57,7 +61,7 @@ describe('sections:diff', () => {
     const filePath = join(directory, 'register.json');
     writeFileSync(filePath, formatRegister(createNote(), 2));
 
-    expect(await runCommand('diff', [filePath], directory)).toEqual({
+    expect(await runCommandProcess('diff', [filePath], directory)).toEqual({
       exitCode: 2,
       stdout: '',
       stderr: `${filePath} is truncated: recordsTotal is 2, received 1 devices\n`,
@@ -65,7 +69,11 @@ describe('sections:diff', () => {
   });
 
   test('exits 2 on an unknown option', async () => {
-    const result = await runCommand('diff', ['register.json', '--force'], createDataDirectory([]));
+    const result = await runCommandProcess(
+      'diff',
+      ['register.json', '--force'],
+      createDataDirectory([]),
+    );
 
     expect(result).toMatchObject({ exitCode: 2, stderr: "error: unknown option '--force'\n" });
   });
@@ -76,13 +84,13 @@ test('sections:slice resolves its argument against the directory of the user', a
   const carriageways = [createCarriageway('a1-south', [0, 40])];
   writeFileSync(join(directory, 'roads.json'), JSON.stringify(carriageways));
 
-  await runCommand('slice', ['roads.json'], directory);
+  await runCommandProcess('slice', ['roads.json'], directory);
 
   expect(readFeatures(directory)).toHaveLength(1);
 });
 
 test('sections:publish prints the changes and the new version', async () => {
-  const result = await runCommand('publish', [], createDataDirectory([createRow()]));
+  const result = await runCommandProcess('publish', [], createDataDirectory([createRow()]));
 
   expect(result).toMatchObject({
     exitCode: 0,

@@ -86,11 +86,17 @@ describe('section order', () => {
       { road: 'A2', carriageway: 'a2-south' },
       { road: 'A14', carriageway: 'a14-south' },
     ],
-  ])('follows %s, whatever the order of the rows', (_description, earlier, later) => {
-    const rows = [createRow({ ...later, id: 'a' }), createRow({ ...earlier, id: 'b' })];
+  ])(
+    'follows %s, whatever the order of the rows',
+    (_description, firstOverrides, secondOverrides) => {
+      const rows = [
+        createRow({ ...secondOverrides, id: 'a' }),
+        createRow({ ...firstOverrides, id: 'b' }),
+      ];
 
-    const { sections } = loadSectionsPayload(createDataDirectory(rows));
+      const { sections } = loadSectionsPayload(createDataDirectory(rows));
 
-    expect(sections.map(({ id }) => id)).toEqual(['b', 'a']);
-  });
+      expect(sections.map(({ id }) => id)).toEqual(['b', 'a']);
+    },
+  );
 });

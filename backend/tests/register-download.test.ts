@@ -4,7 +4,7 @@ import { createDevices } from './support/register';
 
 const devices = createDevices(['a', 'b', 'c', 'd', 'e']);
 
-/** `createPage(start, length)` returns the fields of the reply to one request. */
+/** `createPage(start, length)` returns the fields of the response to one request. */
 function startRegisterServer(createPage) {
   return startLoopbackServer((request, response) => {
     const query = new URLSearchParams(request.url.split('?')[1]);

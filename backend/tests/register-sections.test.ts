@@ -38,8 +38,10 @@ test.each([
   [{ road: 'A14 DIR', direction: 'EST' }, 'A14', 'a14-dir-east'],
   [{ road: 'A7' }, 'A7', 'a7-milano-serravalle-south'],
   [{ road: 'A4', direction: 'OVEST', startPost: '450+000' }, 'A4', 'a4-venezia-trieste-west'],
-])('maps %j to the road %s and the carriageway %s', (fields, road, carriageway) => {
-  expect(extractSections(createNote(fields))).toMatchObject([{ road, carriageway }]);
+])('maps %j to the road %s and the carriageway %s', (fields, expectedRoad, expectedCarriageway) => {
+  expect(extractSections(createNote(fields))).toMatchObject([
+    { road: expectedRoad, carriageway: expectedCarriageway },
+  ]);
 });
 
 test('merges devices that describe the same section', () => {

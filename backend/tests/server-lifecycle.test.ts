@@ -1,7 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 import { createServer, loadSectionsPayload } from '../src';
 import { startServer, stopServer } from '../src/server/lifecycle';
-import { parseServerSettings } from '../src/server/settings';
 import { createDataDirectory, createRow } from './support/dataset';
 
 const payload = loadSectionsPayload(createDataDirectory([createRow()]));
@@ -18,25 +17,7 @@ async function startSuspendedRequest() {
   return { server, responsePromise, resumeRequest };
 }
 
-describe('settings', () => {
-  test('default to 127.0.0.1:3000', () => {
-    expect(parseServerSettings({})).toMatchObject({ host: '127.0.0.1', port: 3000 });
-  });
-
-  test('come from HOST and PORT', () => {
-    const settings = parseServerSettings({ HOST: '0.0.0.0', PORT: '8080' });
-
-    expect(settings).toMatchObject({ host: '0.0.0.0', port: 8080 });
-  });
-
-  test.each(['http', '-1', '80.5', '65536'])('reject PORT=%s', (port) => {
-    expect(() => parseServerSettings({ PORT: port })).toThrow(
-      `PORT must be an integer in [0, 65535], received "${port}"`,
-    );
-  });
-});
-
-test('a port in use gives a message that says what to do', async () => {
+test('a port in use is rejected with an error that names PORT', async () => {
   const firstServer = createServer(payload);
   await startServer(firstServer, { host, port: 0 });
   const { port } = firstServer.server.address();

@@ -14,26 +14,26 @@ async function requestEtag(server = defaultServer) {
   return (await requestSections({}, server)).headers.etag;
 }
 
-test('answers 200 with the payload', async () => {
+test('responds 200 with the payload', async () => {
   const response = await requestSections();
 
   expect(response.statusCode).toBe(200);
   expect(JSON.parse(response.body)).toEqual(payload);
 });
 
-test('sends an etag and forbids HTTP caching', async () => {
-  expect((await requestSections()).headers).toMatchObject({
-    etag: expect.stringMatching(/^"[0-9a-f]+"$/),
-    'cache-control': 'no-store',
-    'content-type': 'application/json; charset=utf-8',
-    vary: 'Accept-Encoding',
-  });
+test.each([
+  ['etag', expect.stringMatching(/^"[0-9a-f]+"$/)],
+  ['cache-control', 'no-store'],
+  ['content-type', 'application/json; charset=utf-8'],
+  ['vary', 'Accept-Encoding'],
+])('sends the %s header', async (headerName, expectedValue) => {
+  expect((await requestSections()).headers[headerName]).toEqual(expectedValue);
 });
 
 test.each([
   ['GET', '/'],
   ['POST', '/sections'],
-])('answers 404 to %s %s', async (method, path) => {
+])('responds 404 to %s %s', async (method, path) => {
   expect((await sendRequest(defaultServer, { method, path })).statusCode).toBe(404);
 });
 

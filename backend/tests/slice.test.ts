@@ -32,7 +32,7 @@ test.each([
     { direction: 'north', carriageway: 'a1-north', start_km: 30, end_km: 10 },
     [30, 25, 15, 10],
   ],
-])('cuts a path whose gantries are %s', (_description, overrides, expectedKms) => {
+])('slices a path whose gantries are %s', (_description, overrides, expectedKms) => {
   const directory = createDataDirectory([createRow(overrides)], []);
 
   slicePaths(directory, carriageways);
@@ -56,7 +56,7 @@ test('consecutive paths meet exactly, wherever their shared gantry is', () => {
 });
 
 test.each([{ start_km: 11 }, { carriageway: 'a1-variante-south' }])(
-  'cuts only the edited row again after the edit %j',
+  'slices only the edited row again after the edit %j',
   (overrides) => {
     const directory = createDataDirectory([createRow(), secondRow], []);
     slicePaths(directory, carriageways);
@@ -77,7 +77,7 @@ test('keeps a drawn path with its additional properties', () => {
   expect(readFeatures(directory)).toEqual([drawnFeature, expect.anything()]);
 });
 
-test('writes one feature a line', () => {
+test('writes one feature per line', () => {
   const directory = createDataDirectory([createRow(), secondRow], []);
 
   slicePaths(directory, carriageways);

@@ -29,7 +29,7 @@ test('lists every row that has no path', () => {
   );
 });
 
-test('rejects a path that was cut for other km', () => {
+test('rejects a path that was sliced for other km', () => {
   expect(() => loadRows([createRow({ end_km: 20.001 })], [createFeature(firstRow)])).toThrow(
     /path is for a1-south km 10.500 to 20.000, but .* km 10.500 to 20.001/,
   );

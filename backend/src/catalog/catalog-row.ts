@@ -83,7 +83,7 @@ export const catalogRowSchema = z.object({
   flags: flagsSchema,
 });
 
-/** The same, for a file in which 09/01/2027 is known to mean 9 January. */
+/** `catalogRowSchema` for a file in which 09/01/2027 is known to mean 9 January. */
 export const dayFirstCatalogRowSchema = catalogRowSchema.extend({
   updated_at: z.string().transform(convertDayFirstDate).pipe(isoDateSchema),
 });
@@ -92,7 +92,7 @@ export type CatalogValues = z.infer<typeof catalogRowSchema>;
 export type CatalogRow = CatalogValues & { lineNumber: number };
 export type Direction = CatalogValues['direction'];
 
-export function formatRowProblem(row: { lineNumber: number }, message: string): string {
+export function formatRowError(row: { lineNumber: number }, message: string): string {
   return `${message} (${CATALOG_FILE_NAME} line ${row.lineNumber})`;
 }
 

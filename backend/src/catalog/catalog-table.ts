@@ -1,6 +1,6 @@
 import { parse } from 'csv-parse/sync';
-import { assertNoProblems, describeError, InputError } from '../input/input-error';
-import { CATALOG_FILE_NAME, catalogRowSchema, formatRowProblem } from './catalog-row';
+import { assertNoErrors, formatErrorCause, InputError } from '../input/input-error';
+import { CATALOG_FILE_NAME, catalogRowSchema, formatRowError } from './catalog-row';
 
 const REQUIRED_COLUMNS = Object.keys(catalogRowSchema.shape);
 
@@ -35,7 +35,7 @@ export function parseCatalogTable(text: string): {
   const csv = lines.fill('', 0, headerIndex).join('\n');
   const [header, ...records] = parseRecords(csv, delimiter);
   const columns = header?.cells.map((cell) => cell.toLowerCase().replace(/[ -]/g, '_')) ?? [];
-  assertNoProblems(findHeaderProblems(columns, headerIndex + 1));
+  assertNoErrors(findHeaderErrors(columns, headerIndex + 1));
   return { layout: { delimiter, columns }, records };
 }
 
@@ -60,7 +60,7 @@ function parseRecords(csv: string, delimiter: string): CatalogRecord[] {
     });
   } catch (error) {
     const lineNumber = (records.at(-1)?.lineNumber ?? 0) + 1;
-    throw new InputError(formatRowProblem({ lineNumber }, `Invalid CSV: ${describeError(error)}`));
+    throw new InputError(formatRowError({ lineNumber }, `Invalid CSV: ${formatErrorCause(error)}`));
   }
   return records;
 }
@@ -73,10 +73,10 @@ function normalizeCell(cell: string): string {
     .trim();
 }
 
-function findHeaderProblems(columns: string[], lineNumber: number): string[] {
+function findHeaderErrors(columns: string[], lineNumber: number): string[] {
   return REQUIRED_COLUMNS.flatMap((name) => {
-    const count = columns.filter((column) => column === name).length;
-    const message = `The header must have one ${name} column, received ${count}`;
-    return count === 1 ? [] : [formatRowProblem({ lineNumber }, message)];
+    const matchCount = columns.filter((column) => column === name).length;
+    const message = `The header must have one ${name} column, received ${matchCount}`;
+    return matchCount === 1 ? [] : [formatRowError({ lineNumber }, message)];
   });
 }

@@ -3,7 +3,7 @@ import { resolveUserPath } from '../input/files';
 import { compareRegister, hasDifferences } from '../register/compare-register';
 import { downloadRegister } from '../register/download-register';
 import { formatDiff } from '../register/format-diff';
-import { readRegisterFile } from '../register/register-reply';
+import { readRegisterFile } from '../register/register-response';
 import { extractRegisterSections } from '../register/register-sections';
 import { createCommand } from './create-command';
 import { runCommand } from './run-command';
@@ -26,7 +26,7 @@ async function runDiff(
 const command = createCommand('sections:diff')
   .description('Compares the catalog with the register. Exit code: 0 equal, 1 different, 2 error.')
   .argument('[file]', 'JSON copy of the register; downloaded when omitted', resolveUserPath)
-  .option('--url <url>', 'address of the register', REGISTER_URL)
+  .option('--url <url>', 'URL of the register', REGISTER_URL)
   .action(runDiff);
 
 void runCommand(() => command.parseAsync());

@@ -6,11 +6,11 @@ import {
 } from '@tratta/core';
 import type { CatalogRow } from '../catalog/catalog-row';
 import { calculateRangeLengthM } from '../catalog/km-range';
-import { assertNoProblems, InputError } from '../input/input-error';
+import { assertNoErrors, InputError } from '../input/input-error';
 import { parseJson } from '../input/json';
 import { convertToSectionPath, type PathFeature } from '../paths/path-feature';
 import { DEFAULT_DATA_DIRECTORY, readCatalog, readManifest, readPathFeatures } from './data-files';
-import { findDatasetProblems } from './validate-dataset';
+import { findDatasetErrors } from './validate-dataset';
 
 /** The app discards a larger response. */
 const MAX_PAYLOAD_SIZE_BYTES = 5_000_000;
@@ -20,7 +20,7 @@ const MAX_RANGE_TO_PATH_LENGTH_RATIO = 1.03;
 export function loadSectionsPayload(dataDirectory = DEFAULT_DATA_DIRECTORY): SectionsPayload {
   const { rows } = readCatalog(dataDirectory);
   const featuresById = readPathFeatures(dataDirectory);
-  assertNoProblems(findDatasetProblems(rows, featuresById));
+  assertNoErrors(findDatasetErrors(rows, featuresById));
   return validatePayload({
     version: readManifest(dataDirectory).version,
     sections: rows.map((row) => createSection(row, featuresById.get(row.id)!)),
@@ -50,7 +50,7 @@ function createSection(row: CatalogRow, feature: PathFeature): Section {
   };
 }
 
-/** Where the km posts give a clearly longer length, they win, so the average never reads low. */
+/** Prefers `rangeLengthM` when it is clearly longer, so that the average is never underestimated. */
 function selectLengthM(pathLengthM: number, rangeLengthM: number): number {
   if (rangeLengthM / pathLengthM > MAX_RANGE_TO_PATH_LENGTH_RATIO) return rangeLengthM;
   return Number(pathLengthM.toFixed(1));

@@ -32,17 +32,17 @@ export function formatManifest({ version, digest, sections }: Manifest): string 
 }
 
 /** Returns one line for each section that was added, changed or removed. */
-export function describeChanges(previous: Manifest, next: Manifest): string[] {
+export function formatChanges(previous: Manifest, next: Manifest): string[] {
   const previousById = new Map(previous.sections.map((section) => [section.id, section]));
   const nextIds = new Set(next.sections.map(({ id }) => id));
   const removedSections = previous.sections.filter(({ id }) => !nextIds.has(id));
   return [
-    ...next.sections.flatMap((section) => describeChange(previousById.get(section.id), section)),
+    ...next.sections.flatMap((section) => formatChange(previousById.get(section.id), section)),
     ...removedSections.map(({ id, name }) => `removed ${id}: ${name}`),
   ];
 }
 
-function describeChange(previous: SectionSummary | undefined, next: SectionSummary): string[] {
+function formatChange(previous: SectionSummary | undefined, next: SectionSummary): string[] {
   if (!previous) return [`added ${next.id}: ${next.name}`];
   const fieldChanges = Object.keys(next)
     .filter((field) => previous[field] !== next[field])

@@ -1,6 +1,6 @@
 import { readManifest, readPathFeatures, writeManifest, writePathFeatures } from './data-files';
 import { loadSectionsPayload } from './load-sections-payload';
-import { createManifest, describeChanges, type Manifest } from './manifest';
+import { createManifest, formatChanges, type Manifest } from './manifest';
 
 /** Validates the data, increments the version if the sections changed, and returns report lines. */
 export function publishDataset(dataDirectory: string): string[] {
@@ -15,12 +15,12 @@ export function publishDataset(dataDirectory: string): string[] {
   rewritePaths(dataDirectory, previous, next);
   writeManifest(dataDirectory, next);
   return [
-    ...describeChanges(previous, next),
+    ...formatChanges(previous, next),
     `Version ${next.version} has ${sections.length} sections. Commit the data files and deploy.`,
   ];
 }
 
-/** Deletes the paths of removed sections and restores the one-feature-a-line format. */
+/** Deletes the paths of removed sections and restores the one-feature-per-line format. */
 function rewritePaths(dataDirectory: string, previous: Manifest, next: Manifest): void {
   const featuresById = readPathFeatures(dataDirectory);
   const nextIds = new Set(next.sections.map(({ id }) => id));

@@ -1,32 +1,32 @@
 import { isDeepStrictEqual } from 'node:util';
-import { formatRowProblem, type CatalogRow } from '../catalog/catalog-row';
+import { formatRowError, type CatalogRow } from '../catalog/catalog-row';
 import { calculateOverlapM, formatKmRange, getKmSign } from '../catalog/km-range';
 import { quoteValue } from '../input/input-error';
 import type { PathFeaturesById } from '../paths/path-feature';
-import { findPathProblem } from './validate-path';
+import { findPathError } from './validate-path';
 
-/** Returns the first problem of each invalid row. `rows` must be in driving order. */
-export function findDatasetProblems(rows: CatalogRow[], featuresById: PathFeaturesById): string[] {
+/** Returns the first error of each invalid row. `rows` must be in driving order. */
+export function findDatasetErrors(rows: CatalogRow[], featuresById: PathFeaturesById): string[] {
   // Rows that share an id also share a path, which would make every later message misleading.
-  const idProblems = findDuplicateIdProblems(rows);
-  if (idProblems.length > 0) return idProblems;
+  const idErrors = findDuplicateIdErrors(rows);
+  if (idErrors.length > 0) return idErrors;
 
-  const problems: string[] = [];
+  const errors: string[] = [];
   const previousRowByCarriageway = new Map<string, CatalogRow>();
   for (const row of rows) {
     // An inactive section starts no run, so its replacement may overlap it.
     const previous = row.active ? previousRowByCarriageway.get(row.carriageway) : undefined;
-    const problem =
-      findPathProblem(row, featuresById.get(row.id)) ??
-      (previous && findSequenceProblem(previous, row, featuresById));
-    if (problem) problems.push(formatRowProblem(row, `${row.id}: ${problem}`));
+    const error =
+      findPathError(row, featuresById.get(row.id)) ??
+      (previous && findSequenceError(previous, row, featuresById));
+    if (error) errors.push(formatRowError(row, `${row.id}: ${error}`));
     else if (row.active) previousRowByCarriageway.set(row.carriageway, row);
   }
-  return problems;
+  return errors;
 }
 
-function findDuplicateIdProblems(rows: CatalogRow[]): string[] {
-  const problems: string[] = [];
+function findDuplicateIdErrors(rows: CatalogRow[]): string[] {
+  const errors: string[] = [];
   const lineNumbersById = new Map<string, number>();
   for (const row of rows.toSorted((first, second) => first.lineNumber - second.lineNumber)) {
     const firstLineNumber = lineNumbersById.get(row.id);
@@ -34,20 +34,20 @@ function findDuplicateIdProblems(rows: CatalogRow[]): string[] {
       lineNumbersById.set(row.id, row.lineNumber);
     } else {
       const message = `id must be unique, received "${row.id}" as on line ${firstLineNumber}`;
-      problems.push(formatRowProblem(row, message));
+      errors.push(formatRowError(row, message));
     }
   }
-  return problems;
+  return errors;
 }
 
 /** Checks `row` against the section before it on the same carriageway. Both have a valid path. */
-function findSequenceProblem(
+function findSequenceError(
   previous: CatalogRow,
   row: CatalogRow,
   featuresById: PathFeaturesById,
 ): string | undefined {
-  if (describeOrientation(previous) !== describeOrientation(row)) {
-    return `carriageway ${row.carriageway} is "${describeOrientation(previous)}" in ${previous.id}, received "${describeOrientation(row)}"`;
+  if (formatOrientation(previous) !== formatOrientation(row)) {
+    return `carriageway ${row.carriageway} is "${formatOrientation(previous)}" in ${previous.id}, received "${formatOrientation(row)}"`;
   }
   if (calculateOverlapM(previous, row) > 0) {
     return `${formatKmRange(row)} overlaps ${previous.id}, ${formatKmRange(previous)}`;
@@ -60,6 +60,6 @@ function findSequenceProblem(
   return undefined;
 }
 
-function describeOrientation(row: CatalogRow): string {
+function formatOrientation(row: CatalogRow): string {
   return `${row.road} ${row.direction}, km ${getKmSign(row) > 0 ? 'ascending' : 'descending'}`;
 }

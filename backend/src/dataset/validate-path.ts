@@ -21,17 +21,17 @@ const BEARINGS_DEG: Record<Direction, number> = { north: 0, east: 90, south: 180
 type Path = Section['path'];
 
 /** Returns the first reason why `feature` cannot be the path of `row`. */
-export function findPathProblem(row: CatalogValues, feature?: PathFeature): string | undefined {
+export function findPathError(row: CatalogValues, feature?: PathFeature): string | undefined {
   if (!feature) return `no path; run sections:slice, or draw one in ${PATHS_FILE_NAME}`;
   if (!isPathCurrent(feature, row)) {
     const { properties } = feature;
     return `the path is for ${properties.carriageway || row.carriageway} ${formatKmRange(properties)}, but carriageway, start_km and end_km are ${row.carriageway} ${formatKmRange(row)}; correct the row, run sections:slice, or redraw the path`;
   }
   const path = convertToSectionPath(feature);
-  return findBoundsProblem(path) ?? findLengthProblem(row, path) ?? findBearingProblem(row, path);
+  return findBoundsError(path) ?? findLengthError(row, path) ?? findBearingError(row, path);
 }
 
-function findBoundsProblem(path: Path): string | undefined {
+function findBoundsError(path: Path): string | undefined {
   const { minLat, maxLat, minLon, maxLon } = ITALY_BOUNDS;
   const vertex = path.find(
     ([lat, lon]) => lat < minLat || lat > maxLat || lon < minLon || lon > maxLon,
@@ -40,7 +40,7 @@ function findBoundsProblem(path: Path): string | undefined {
   return `the path must lie inside Italy, received latitude ${vertex[0]}, longitude ${vertex[1]}`;
 }
 
-function findLengthProblem(row: CatalogValues, path: Path): string | undefined {
+function findLengthError(row: CatalogValues, path: Path): string | undefined {
   const rangeLengthM = calculateRangeLengthM(row);
   if (rangeLengthM < MIN_LENGTH_M || rangeLengthM > MAX_LENGTH_M) {
     return `start_km and end_km must be ${MIN_LENGTH_M} to ${MAX_LENGTH_M} m apart, received ${formatKmRange(row)}`;
@@ -51,7 +51,7 @@ function findLengthProblem(row: CatalogValues, path: Path): string | undefined {
   return `the path length must be within ${MAX_LENGTH_DIFFERENCE_PERCENT}% of the ${rangeLengthM} m between start_km and end_km, received ${Math.round(pathLengthM)} m`;
 }
 
-function findBearingProblem({ direction }: CatalogValues, path: Path): string | undefined {
+function findBearingError({ direction }: CatalogValues, path: Path): string | undefined {
   const points = path.map(([lat, lon]) => ({ lat, lon }));
   const bearingDeg = getGreatCircleBearing(points[0]!, points.at(-1)!);
   const differenceDeg = Math.abs(bearingDeg - BEARINGS_DEG[direction]);

@@ -1,13 +1,13 @@
-const MAX_LISTED_PROBLEM_COUNT = 250;
+const MAX_LISTED_ERROR_COUNT = 250;
 const MAX_QUOTED_LENGTH = 200;
 
-/** A fault in a file, argument or setting. It is printed one problem a line, with no stack trace. */
+/** An invalid file, argument, setting or environment. It is printed one error per line, with no stack trace. */
 export class InputError extends Error {}
 
-export function assertNoProblems(problems: string[]): void {
-  if (problems.length === 0) return;
-  const lines = problems.slice(0, MAX_LISTED_PROBLEM_COUNT);
-  if (problems.length > lines.length) lines.push(`and ${problems.length - lines.length} more`);
+export function assertNoErrors(errors: string[]): void {
+  if (errors.length === 0) return;
+  const lines = errors.slice(0, MAX_LISTED_ERROR_COUNT);
+  if (errors.length > lines.length) lines.push(`and ${errors.length - lines.length} more`);
   throw new InputError(lines.join('\n'));
 }
 
@@ -18,7 +18,7 @@ export function quoteValue(value: unknown): string {
 }
 
 /** Returns the message of the innermost cause, on one line. */
-export function describeError(error: unknown): string {
+export function formatErrorCause(error: unknown): string {
   const { message, cause } = error as Error;
-  return (cause ? describeError(cause) : '') || message.replace(/[\s\p{Cc}]+/gu, ' ');
+  return (cause ? formatErrorCause(cause) : '') || message.replace(/[\s\p{Cc}]+/gu, ' ');
 }

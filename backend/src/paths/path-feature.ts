@@ -9,7 +9,7 @@ export const PATHS_FILE_NAME = 'paths.geojson';
 /** Loose objects keep the members that a GIS editor adds when the file is rewritten. */
 const pathFeatureSchema = z.looseObject({
   type: z.literal('Feature'),
-  /** The section, and the catalog values for which the path was cut or drawn. */
+  /** The section, and the catalog values for which the path was sliced or drawn. */
   properties: z.looseObject({
     id: z.string(),
     carriageway: z.string().nullish(),

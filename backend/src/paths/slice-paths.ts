@@ -1,4 +1,4 @@
-import { formatRowProblem, type CatalogRow } from '../catalog/catalog-row';
+import { formatRowError, type CatalogRow } from '../catalog/catalog-row';
 import {
   calculateOverlapM,
   calculateRangeLengthM,
@@ -6,8 +6,8 @@ import {
   getKmSign,
 } from '../catalog/km-range';
 import { readCatalog, readPathFeatures, writePathFeatures } from '../dataset/data-files';
-import { findPathProblem } from '../dataset/validate-path';
-import { assertNoProblems } from '../input/input-error';
+import { findPathError } from '../dataset/validate-path';
+import { assertNoErrors } from '../input/input-error';
 import { getCarriagewayRange, sliceCarriageway, type Carriageway } from './carriageways';
 import { isPathCurrent, PATHS_FILE_NAME, type PathFeature } from './path-feature';
 
@@ -22,13 +22,13 @@ export function slicePaths(dataDirectory: string, carriageways: Carriageway[]): 
     return !feature || !isPathCurrent(feature, row);
   });
 
-  const problems: string[] = [];
+  const errors: string[] = [];
   for (const row of staleRows) {
     const result = sliceRow(row, carriageways);
-    if ('problem' in result) problems.push(formatRowProblem(row, `${row.id}: ${result.problem}`));
+    if ('error' in result) errors.push(formatRowError(row, `${row.id}: ${result.error}`));
     else featuresById.set(row.id, result.feature);
   }
-  assertNoProblems(problems);
+  assertNoErrors(errors);
 
   if (staleRows.length > 0) writePathFeatures(dataDirectory, featuresById);
   return staleRows;
@@ -37,11 +37,11 @@ export function slicePaths(dataDirectory: string, carriageways: Carriageway[]): 
 function sliceRow(
   row: CatalogRow,
   carriageways: Carriageway[],
-): { feature: PathFeature } | { problem: string } {
+): { feature: PathFeature } | { error: string } {
   const carriageway = carriageways.find(({ id }) => id === row.carriageway);
   if (!carriageway) {
     return {
-      problem: `carriageway "${row.carriageway}" is not in the carriageway file; correct it, or draw the path in ${PATHS_FILE_NAME}`,
+      error: `carriageway "${row.carriageway}" is not in the carriageway file; correct it, or draw the path in ${PATHS_FILE_NAME}`,
     };
   }
 
@@ -49,7 +49,7 @@ function sliceRow(
   const isWithinRange = calculateOverlapM(row, range) === calculateRangeLengthM(row);
   if (!isWithinRange || getKmSign(row) !== getKmSign(range)) {
     return {
-      problem: `start_km and end_km must be in driving order within ${formatKmRange(range)} of ${carriageway.id}, received ${formatKmRange(row)}`,
+      error: `start_km and end_km must be in driving order within ${formatKmRange(range)} of ${carriageway.id}, received ${formatKmRange(row)}`,
     };
   }
 
@@ -59,6 +59,6 @@ function sliceRow(
     properties: { id, carriageway: carriageway.id, start_km, end_km },
     geometry: { type: 'LineString', coordinates: sliceCarriageway(carriageway, row) },
   };
-  const problem = findPathProblem(row, feature);
-  return problem ? { problem } : { feature };
+  const error = findPathError(row, feature);
+  return error ? { error } : { feature };
 }

@@ -4,7 +4,7 @@ import { isSameName } from './gantry-name';
 import type { RegisterSection } from './parse-note';
 import { createSectionKey } from './register-sections';
 
-/** The part of the shorter km range that two ranges must share to be the same section. */
+/** The fraction of the shorter km range that two ranges must share to be the same section. */
 const MIN_OVERLAP_RATIO = 0.5;
 
 interface Move {

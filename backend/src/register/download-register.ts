@@ -1,12 +1,12 @@
 import axios from 'axios';
 import { MAX_INPUT_SIZE_BYTES } from '../input/files';
-import { describeError, InputError } from '../input/input-error';
+import { formatErrorCause, InputError } from '../input/input-error';
 import {
   getAllDevices,
-  parseRegisterReply,
+  parseRegisterResponse,
   type Device,
-  type RegisterReply,
-} from './register-reply';
+  type RegisterResponse,
+} from './register-response';
 
 const PAGE_SIZE = 5000;
 const DOWNLOAD_TIMEOUT_MS = 60_000;
@@ -21,12 +21,12 @@ export async function downloadRegister(
     return getAllDevices(await downloadPages(url, signal), url);
   } catch (error) {
     if (error instanceof InputError) throw error;
-    const reason = signal.aborted ? `timeout after ${timeoutMs} ms` : describeError(error);
+    const reason = signal.aborted ? `timeout after ${timeoutMs} ms` : formatErrorCause(error);
     throw new InputError(`Cannot download ${url}: ${reason}`);
   }
 }
 
-async function downloadPages(url: string, signal: AbortSignal): Promise<RegisterReply> {
+async function downloadPages(url: string, signal: AbortSignal): Promise<RegisterResponse> {
   const { recordsTotal, data } = await downloadPage(url, 0, signal);
   // Keyed by id, so that pages which repeat devices cannot add up to recordsTotal.
   const devicesById = new Map(data.map((device) => [device.id, device]));
@@ -49,7 +49,7 @@ async function downloadPage(
   url: string,
   start: number,
   signal: AbortSignal,
-): Promise<RegisterReply> {
+): Promise<RegisterResponse> {
   const pageUrl = new URL(url);
   pageUrl.searchParams.set('draw', '1');
   pageUrl.searchParams.set('start', String(start));
@@ -59,5 +59,5 @@ async function downloadPage(
     maxContentLength: MAX_INPUT_SIZE_BYTES,
     signal,
   });
-  return parseRegisterReply(response.data, url);
+  return parseRegisterResponse(response.data, url);
 }

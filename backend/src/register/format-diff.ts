@@ -16,7 +16,7 @@ export function formatDiff(diff: RegisterDiff, catalog: Catalog, currentDate: st
     ...added.map((section) => formatAdded(section, context)),
     ...moved.map(({ row, section }) => formatMoved(row, section, context)),
     ...removed.map(
-      (row) => `removed ${describeRow(row)}\nDelete its row (line ${row.lineNumber}).`,
+      (row) => `removed ${formatRowSummary(row)}\nDelete its row (line ${row.lineNumber}).`,
     ),
     ...inactive.map((row) => `Note: ${row.id} is in the register, but its row has active=false.`),
     hasDifferences(diff)
@@ -34,7 +34,7 @@ function formatAdded(section: RegisterSection, context: ReportContext): string {
       calculateOverlapM(other, row) > 0,
   );
   return [
-    `added ${describeRow(row)}`,
+    `added ${formatRowSummary(row)}`,
     ...overlappingRows.map(
       (other) => `It overlaps ${other.id}. If they are one section, edit that row to keep its id.`,
     ),
@@ -47,12 +47,12 @@ function formatAdded(section: RegisterSection, context: ReportContext): string {
 
 function formatMoved(row: CatalogRow, section: RegisterSection, context: ReportContext): string {
   return [
-    `moved ${describeRow(row)}, now ${formatKmRange(section)}`,
+    `moved ${formatRowSummary(row)}, now ${formatKmRange(section)}`,
     `Replace its row (line ${row.lineNumber}) with:`,
     formatCatalogRow(proposeMovedRow(row, section, context), context.layout),
   ].join('\n');
 }
 
-function describeRow(row: RegisterSection & { id: string }): string {
+function formatRowSummary(row: RegisterSection & { id: string }): string {
   return `${row.id}: ${row.road} ${row.start_name} → ${row.end_name}, ${formatKmRange(row)}`;
 }

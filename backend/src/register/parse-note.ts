@@ -9,7 +9,7 @@ export type RegisterSection = Pick<
 >;
 
 /** Bounds the backtracking of NOTE_PATTERN. Real notes are under 200 characters. */
-const MAX_NOTE_LENGTH = 500;
+const MAX_REGISTER_NOTE_LENGTH = 500;
 
 /** `A1, DESCRIPTION TRATTA NAME DIR SUD (km12+300) - NAME DIR SUD (km 21+200) DIREZIONE SUD` */
 const NOTE_PATTERN = new RegExp(
@@ -25,7 +25,7 @@ const NOTE_PATTERN = new RegExp(
 /** State, regional and provincial roads. */
 const NON_MOTORWAY_PATTERN = /^S[SRP] ?\d/;
 
-const DIRECTIONS = {
+const DIRECTIONS_BY_ITALIAN_NAME = {
   NORD: 'north',
   SUD: 'south',
   EST: 'east',
@@ -45,7 +45,7 @@ interface NoteFields {
   startPost: string;
   endName: string;
   endPost: string;
-  direction: keyof typeof DIRECTIONS;
+  direction: keyof typeof DIRECTIONS_BY_ITALIAN_NAME;
 }
 
 export function normalizeNote(note: string): string {
@@ -61,13 +61,13 @@ export function isNonMotorwayNote(normalizedNote: string): boolean {
 
 /** Returns `undefined` unless the whole note describes one motorway section. */
 export function parseNote(normalizedNote: string): RegisterSection | undefined {
-  if (normalizedNote.length > MAX_NOTE_LENGTH) return undefined;
+  if (normalizedNote.length > MAX_REGISTER_NOTE_LENGTH) return undefined;
   const fields = NOTE_PATTERN.exec(normalizedNote)?.groups as NoteFields | undefined;
   if (!fields) return undefined;
 
   const section = {
     road: fields.road.replace(/^TR/, 'T'),
-    direction: DIRECTIONS[fields.direction],
+    direction: DIRECTIONS_BY_ITALIAN_NAME[fields.direction],
     start_name: fields.startName,
     end_name: fields.endName,
     start_km: parseKmPost(fields.startPost),

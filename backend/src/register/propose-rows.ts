@@ -12,7 +12,7 @@ export interface ProposalContext {
   currentDate: string;
 }
 
-/** The id stays, because drivers' records refer to it. */
+/** Keeps `row.id`, because drivers' records refer to it. */
 export function proposeMovedRow(
   row: CatalogValues,
   section: RegisterSection,

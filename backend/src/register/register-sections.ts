@@ -1,6 +1,6 @@
-import { assertNoProblems, InputError, quoteValue } from '../input/input-error';
+import { assertNoErrors, InputError, quoteValue } from '../input/input-error';
 import { isNonMotorwayNote, normalizeNote, parseNote, type RegisterSection } from './parse-note';
-import type { Device } from './register-reply';
+import type { Device } from './register-response';
 
 const SECTION_SERIAL_PREFIX = 'PS_TUTOR';
 const NOTE_FORMAT = 'ROAD, … TRATTA NAME (km 0+000) - NAME (km 0+000) DIREZIONE …';
@@ -8,7 +8,7 @@ const NOTE_FORMAT = 'ROAD, … TRATTA NAME (km 0+000) - NAME (km 0+000) DIREZION
 /** Returns the distinct motorway sections. Several devices can describe the same one. */
 export function extractRegisterSections(devices: Device[]): RegisterSection[] {
   const sectionsByKey = new Map<string, RegisterSection>();
-  const problems: string[] = [];
+  const errors: string[] = [];
   for (const device of devices.filter(isSectionDevice)) {
     const note = normalizeNote(device.note ?? '');
     if (isNonMotorwayNote(note)) continue;
@@ -16,12 +16,12 @@ export function extractRegisterSections(devices: Device[]): RegisterSection[] {
     if (section) {
       sectionsByKey.set(createSectionKey(section), section);
     } else {
-      problems.push(
+      errors.push(
         `note must have the form "${NOTE_FORMAT}", received ${quoteValue(device.note)} (register device ${quoteValue(device.id)})`,
       );
     }
   }
-  assertNoProblems(problems);
+  assertNoErrors(errors);
 
   if (sectionsByKey.size === 0) {
     throw new InputError(
@@ -31,7 +31,7 @@ export function extractRegisterSections(devices: Device[]): RegisterSection[] {
   return [...sectionsByKey.values()];
 }
 
-/** Names are left out: the register abbreviates them. */
+/** Omits the names: the register abbreviates them. */
 export function createSectionKey({ road, direction, start_km, end_km }: RegisterSection): string {
   return [road, direction, start_km, end_km].join(' ');
 }

@@ -10,20 +10,23 @@ const deviceSchema = z.object({
   note: z.string().nullable(),
 });
 
-const registerReplySchema = z.object({
+const registerResponseSchema = z.object({
   recordsTotal: z.int().nonnegative(),
   data: z.array(deviceSchema),
 });
 
 export type Device = z.infer<typeof deviceSchema>;
-export type RegisterReply = z.infer<typeof registerReplySchema>;
+export type RegisterResponse = z.infer<typeof registerResponseSchema>;
 
-export function parseRegisterReply(text: string, sourceName: string): RegisterReply {
-  return parseJson(text, registerReplySchema, sourceName);
+export function parseRegisterResponse(text: string, sourceName: string): RegisterResponse {
+  return parseJson(text, registerResponseSchema, sourceName);
 }
 
 /** The sections missing from a truncated register would otherwise be reported as removed. */
-export function getAllDevices({ recordsTotal, data }: RegisterReply, sourceName: string): Device[] {
+export function getAllDevices(
+  { recordsTotal, data }: RegisterResponse,
+  sourceName: string,
+): Device[] {
   if (data.length >= recordsTotal) return data;
   throw new InputError(
     `${sourceName} is truncated: recordsTotal is ${recordsTotal}, received ${data.length} devices`,
@@ -31,5 +34,5 @@ export function getAllDevices({ recordsTotal, data }: RegisterReply, sourceName:
 }
 
 export function readRegisterFile(filePath: string): Device[] {
-  return getAllDevices(parseRegisterReply(readTextFile(filePath), filePath), filePath);
+  return getAllDevices(parseRegisterResponse(readTextFile(filePath), filePath), filePath);
 }
