@@ -1,5 +1,5 @@
 import { parse } from 'csv-parse/sync';
-import { assertNoErrors, formatErrorCause, InputError } from '../input/input-error';
+import { assertNoErrors, describeError, InputError } from '../input/input-error';
 import { CATALOG_FILE_NAME, catalogRowSchema, formatRowError } from './catalog-row';
 
 const REQUIRED_COLUMNS = Object.keys(catalogRowSchema.shape);
@@ -60,7 +60,7 @@ function parseRecords(csv: string, delimiter: string): CatalogRecord[] {
     });
   } catch (error) {
     const lineNumber = (records.at(-1)?.lineNumber ?? 0) + 1;
-    throw new InputError(formatRowError({ lineNumber }, `Invalid CSV: ${formatErrorCause(error)}`));
+    throw new InputError(formatRowError({ lineNumber }, `Invalid CSV: ${describeError(error)}`));
   }
   return records;
 }

@@ -1,7 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
-import { formatErrorCause, InputError } from './input-error';
+import { describeError, InputError } from './input-error';
 
 export const MAX_INPUT_SIZE_BYTES = 50_000_000;
 
@@ -19,7 +19,7 @@ export function readTextFile(filePath: string): string {
     }
     return new TextDecoder().decode(readFileSync(filePath));
   } catch (error) {
-    throw new InputError(`Cannot read ${filePath}: ${formatErrorCause(error)}`);
+    throw new InputError(`Cannot read ${filePath}: ${describeError(error)}`);
   }
 }
 
@@ -27,6 +27,6 @@ export function writeTextFile(filePath: string, text: string): void {
   try {
     writeFileAtomic.sync(filePath, text);
   } catch (error) {
-    throw new InputError(`Cannot write ${filePath}: ${formatErrorCause(error)}`);
+    throw new InputError(`Cannot write ${filePath}: ${describeError(error)}`);
   }
 }

@@ -18,7 +18,7 @@ export function quoteValue(value: unknown): string {
 }
 
 /** Returns the message of the innermost cause, on one line. */
-export function formatErrorCause(error: unknown): string {
+export function describeError(error: unknown): string {
   const { message, cause } = error as Error;
-  return (cause ? formatErrorCause(cause) : '') || message.replace(/[\s\p{Cc}]+/gu, ' ');
+  return (cause ? describeError(cause) : '') || message.replace(/[\s\p{Cc}]+/gu, ' ');
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { assertNoErrors, formatErrorCause, InputError, quoteValue } from './input-error';
+import { assertNoErrors, describeError, InputError, quoteValue } from './input-error';
 
 /** Parses and validates JSON. `sourceName` is the file path or URL that error messages cite. */
 export function parseJson<T>(text: string, schema: z.ZodType<T>, sourceName: string): T {
@@ -18,7 +18,7 @@ function parseJsonSyntax(text: string, sourceName: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new InputError(`${sourceName} is not valid UTF-8 JSON: ${formatErrorCause(error)}`);
+    throw new InputError(`${sourceName} is not valid UTF-8 JSON: ${describeError(error)}`);
   }
 }
 

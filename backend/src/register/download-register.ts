@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { MAX_INPUT_SIZE_BYTES } from '../input/files';
-import { formatErrorCause, InputError } from '../input/input-error';
+import { describeError, InputError } from '../input/input-error';
 import {
   getAllDevices,
   parseRegisterResponse,
@@ -21,7 +21,7 @@ export async function downloadRegister(
     return getAllDevices(await downloadPages(url, signal), url);
   } catch (error) {
     if (error instanceof InputError) throw error;
-    const reason = signal.aborted ? `timeout after ${timeoutMs} ms` : formatErrorCause(error);
+    const reason = signal.aborted ? `timeout after ${timeoutMs} ms` : describeError(error);
     throw new InputError(`Cannot download ${url}: ${reason}`);
   }
 }

@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { formatErrorCause, InputError } from '../input/input-error';
+import { describeError, InputError } from '../input/input-error';
 
 /** Below the 10 s after which `docker stop` sends SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 8000;
@@ -15,7 +15,7 @@ export async function startServer(
     throw new InputError(
       (error as NodeJS.ErrnoException).code === 'EADDRINUSE'
         ? `Port ${port} on ${host} is in use: stop the process that uses it, or set PORT to a free port`
-        : `Cannot listen on HOST=${host} PORT=${port} (${formatErrorCause(error)}): set HOST to a local address and PORT to a permitted port`,
+        : `Cannot listen on HOST=${host} PORT=${port} (${describeError(error)}): set HOST to a local address and PORT to a permitted port`,
     );
   }
 }
