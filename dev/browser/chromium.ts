@@ -1,6 +1,6 @@
 import { chromium, type Browser } from 'playwright-core';
 import which from 'which';
-import { SetupError } from '../launcher/setup-error';
+import { InputError } from '@tratta/backend';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -17,7 +17,7 @@ export function findChromium(environment: Record<string, string | undefined>): s
     const executablePath = which.sync(name, { path: searchPath, nothrow: true });
     if (executablePath) return executablePath;
   }
-  throw new SetupError(
+  throw new InputError(
     configuredPath
       ? `CHROMIUM_PATH must name a Chromium executable, received "${configuredPath}"`
       : 'Chromium is not on PATH: install it, or set CHROMIUM_PATH to its executable.',

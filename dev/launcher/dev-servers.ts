@@ -11,7 +11,7 @@ export interface DevServers {
   previewUrl: string;
   apiUrl: string;
   /** Resolves when both servers have stopped. The backend stops whenever Expo exits. */
-  stopped: Promise<void>;
+  stopPromise: Promise<void>;
   waitUntilReady: () => Promise<void>;
   stopServers: () => Promise<void>;
 }
@@ -33,16 +33,16 @@ export async function startDevServers(
     },
   );
   const expoServer = spawnExpoServer({ port, apiUrl, lanHost, isAutomated });
-  const stopped = once(expoServer, 'exit').then(() => apiServer.close());
+  const stopPromise = once(expoServer, 'exit').then(() => apiServer.close());
 
   return {
     previewUrl: `http://${lanHost ?? 'localhost'}:${port}`,
     apiUrl,
-    stopped,
+    stopPromise,
     waitUntilReady: () => waitForBundle(expoServer, `http://${LOOPBACK_HOST}:${port}`),
     stopServers: () => {
       expoServer.kill();
-      return stopped;
+      return stopPromise;
     },
   };
 }

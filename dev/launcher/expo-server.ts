@@ -1,7 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
-import { SetupError } from './setup-error';
+import { InputError } from '@tratta/backend';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const POLL_INTERVAL_MS = 200;
@@ -59,7 +59,7 @@ async function waitForPage(expoServer: ChildProcess, pageUrl: string): Promise<s
     if (response?.ok) return response.text();
     await setTimeout(POLL_INTERVAL_MS);
   }
-  throw new SetupError('expo start exited before the preview was ready: see its output above.');
+  throw new InputError('expo start exited before the preview was ready: see its output above.');
 }
 
 /**

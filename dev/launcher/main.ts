@@ -1,6 +1,7 @@
+import { InputError } from '@tratta/backend';
 import { startDevServers, type DevServers } from './dev-servers';
-import { parseSettings } from './settings';
-import { reportCommandError, SetupError } from './setup-error';
+import { parseLauncherSettings } from './settings';
+import { reportCommandError } from './report-command-error';
 import { waitForStopRequest } from './stop-request';
 
 async function superviseServers(servers: DevServers): Promise<never> {
@@ -8,15 +9,15 @@ async function superviseServers(servers: DevServers): Promise<never> {
   console.log('Building the preview…');
   await servers.waitUntilReady();
   console.log(`\nTratta is ready at ${servers.previewUrl}\nPress Ctrl-C to stop.\n`);
-  await servers.stopped;
-  throw new SetupError('expo start exited: see its output above.');
+  await servers.stopPromise;
+  throw new InputError('expo start exited: see its output above.');
 }
 
 async function runLauncher(): Promise<void> {
-  const stopRequest = waitForStopRequest();
-  const servers = await startDevServers(parseSettings(process.env));
+  const stopRequestPromise = waitForStopRequest();
+  const servers = await startDevServers(parseLauncherSettings(process.env));
   try {
-    await Promise.race([superviseServers(servers), stopRequest]);
+    await Promise.race([superviseServers(servers), stopRequestPromise]);
   } finally {
     await servers.stopServers();
   }

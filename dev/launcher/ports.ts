@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
-import { SetupError } from './setup-error';
+import { InputError } from '@tratta/backend';
 
 /** Returns `port`, or an ephemeral port for 0, after checking that `host` can listen on it. */
 export async function resolvePort(
@@ -14,7 +14,7 @@ export async function resolvePort(
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
     const cause = code === 'EADDRINUSE' ? 'is in use' : `cannot be opened (${code})`;
-    throw new SetupError(`Port ${port} ${cause}: free it, or set ${settingName} to another port.`);
+    throw new InputError(`Port ${port} ${cause}: free it, or set ${settingName} to another port.`);
   }
   const address = server.address() as AddressInfo;
   await once(server.close(), 'close');

@@ -2,7 +2,7 @@ import { rm } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { Readable } from 'node:stream';
 import { startBrowserSession } from '../browser/browser-session';
-import { reportCommandError } from '../launcher/setup-error';
+import { reportCommandError } from '../launcher/report-command-error';
 import { captureState, OUTPUT_DIRECTORY, type Capture, type CaptureResult } from './capture-state';
 import { selectCaptures } from './select-captures';
 

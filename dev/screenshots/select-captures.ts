@@ -1,4 +1,4 @@
-import { SetupError } from '../launcher/setup-error';
+import { InputError } from '@tratta/backend';
 import { getFileName, type Capture } from './capture-state';
 import { CAR_STATES } from './states/car.states';
 import { DRIVE_STATES } from './states/drive.states';
@@ -36,7 +36,7 @@ export function selectCaptures(filters: string[]): Capture[] {
   })).filter(({ variants }) => variants.length > 0);
 
   if (captures.length === 0) {
-    throw new SetupError(
+    throw new InputError(
       `No file name contains "${filters.join('" or "')}". An example is drive-green.phone-day.png.`,
     );
   }
