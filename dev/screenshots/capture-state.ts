@@ -31,7 +31,7 @@ export function getFileName(state: ScreenState, variant: Variant): string {
   return `${state.name}.${variant.name}.png`;
 }
 
-/** Stops the simulator's clock and the page's timers, so a state lasts however slow the machine is. */
+/** Stops the simulator's clock and the page's timers, so that a state does not change during a slow capture. */
 async function openPausedPreview(page: Page): Promise<void> {
   await page.clock.install({ time: LOAD_TIME });
   await page.goto('/');

@@ -71,7 +71,7 @@ function isOutsideContainer({ bounds, containers }: TextLayout): boolean {
   });
 }
 
-function describeClipping(layout: TextLayout): string | null {
+function formatClipping(layout: TextLayout): string | null {
   if (layout.isTruncated) return `"${layout.text}" is truncated`;
   if (layout.hasBrokenWord) return `"${layout.text}" breaks inside a word`;
   return isOutsideContainer(layout) ? `"${layout.text}" overflows its container` : null;
@@ -80,5 +80,5 @@ function describeClipping(layout: TextLayout): string | null {
 /** Describes each text under `root` that cannot be read whole, even by scrolling. */
 export async function findClippedText(root: Locator): Promise<string[]> {
   const layouts = await root.evaluate(measureTexts);
-  return layouts.flatMap((layout) => describeClipping(layout) ?? []);
+  return layouts.flatMap((layout) => formatClipping(layout) ?? []);
 }

@@ -1,6 +1,7 @@
+import type { Size } from '@/hooks/use-measured-size';
 import type { Language } from '@/i18n/language';
 import type { ThemeMode } from '@/theme/palettes';
-import { DEVICE_PROFILES, getDeviceGeometry, type Size } from '../simulator/phone/device-profiles';
+import { DEVICE_PROFILES, getDeviceGeometry } from '../simulator/phone/device-profiles';
 
 export interface Variant {
   /** The second part of the file name. */

@@ -18,14 +18,14 @@ export function Simulator(props: { sessionPromise: Promise<SimulatorSession> }):
   const [device, setDevice] = useState(DEFAULT_DEVICE);
   const [isPanelOpen, setPanelOpen] = useState(false);
   const layout = useScreenLayout(device);
-  const { isFramed, hasSystemInsets, stageWidth } = layout;
+  const { isFramed, hasSystemInsets, previewPaneWidth } = layout;
 
   return (
     <SessionContext value={session}>
       <View style={styles.page}>
         <View
           aria-hidden={isPanelOpen && !isFramed}
-          style={[isFramed && styles.stage, { width: stageWidth }]}
+          style={[isFramed && styles.previewPane, { width: previewPaneWidth }]}
         >
           <PhoneFrame layout={layout}>
             <PhoneScreen hasSystemInsets={hasSystemInsets} />
@@ -55,6 +55,12 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: COLORS.page,
   },
-  stage: { zIndex: 1, alignItems: 'center', justifyContent: 'center', gap: 26, paddingTop: 12 },
+  previewPane: {
+    zIndex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 26,
+    paddingTop: 12,
+  },
   sidePanel: { flex: 1, maxWidth: 1180 },
 });

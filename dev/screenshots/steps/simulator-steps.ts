@@ -20,7 +20,11 @@ export function runInSession<Argument = undefined>(
 export function finishFirstRun(): Step {
   return runInSession(async ({ runtime: { onboarding, database } }) => {
     await database.updateDatabase();
-    if (!database.getState().database) throw new Error('The first download failed');
+    if (!database.getState().database) {
+      throw new Error(
+        `updateDatabase stored no database: sync.status is "${database.getState().sync.status}"`,
+      );
+    }
     while (onboarding.getState().step) await onboarding.completeStep();
   });
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { AppText } from '@/components/ui/AppText';
 import { useSession } from '../session/session.context';
 import { ControlCard } from '../ui/ControlCard';
-import { ControlSwitch, OptionRow } from '../ui/ControlRows';
+import { AccessorySwitch, OptionRow } from '../ui/ControlRows';
 
 const AVAILABILITY_OPTIONS = [
   { value: 'available', title: 'Available' },
@@ -24,16 +23,12 @@ export function BillingCard(): ReactElement {
   const isPurchased = useStore(backingStore, (backingState) => backingState.isPurchased);
 
   const ownershipSwitch = (
-    <>
-      <AppText variant="caption" isSecondary>
-        Premium owned
-      </AppText>
-      <ControlSwitch
-        label="Premium owned"
-        value={isPurchased}
-        onChange={isPurchased ? billing.refundPurchase : billing.completePendingPurchase}
-      />
-    </>
+    <AccessorySwitch
+      caption="Premium owned"
+      label="Premium owned"
+      value={isPurchased}
+      onChange={isPurchased ? billing.refundPurchase : billing.completePendingPurchase}
+    />
   );
   return (
     <ControlCard title="Billing" icon="card-outline" accessory={ownershipSwitch}>

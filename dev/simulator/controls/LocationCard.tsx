@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import type { FakeLocationState } from '../../fakes/fake-location';
 import { useSession } from '../session/session.context';
 import { ControlCard } from '../ui/ControlCard';
-import { OptionRow, SwitchRow } from '../ui/ControlRows';
+import { ControlSwitchRow, OptionRow } from '../ui/ControlRows';
 
 const PERMISSION_OPTIONS = [
   { value: 'undetermined', title: 'Ask' },
@@ -13,7 +13,7 @@ const PERMISSION_OPTIONS = [
   { value: 'always', title: 'Always' },
 ] as const;
 
-function describeUpdates({ subscription }: FakeLocationState): string {
+function formatUpdateMode({ subscription }: FakeLocationState): string {
   if (!subscription) return 'No updates';
   return subscription.mode === 'background' ? 'Background updates' : 'Foreground updates';
 }
@@ -23,7 +23,7 @@ export function LocationCard(): ReactElement {
   const { setAccess } = fakes.location;
   const access = useStore(fakes.backingStore, (state) => state.locationAccess);
   const hasGpsSignal = useStore(vehicle.state, (state) => state.hasGpsSignal);
-  const updates = useStore(fakes.location.state, describeUpdates);
+  const updateMode = useStore(fakes.location.state, formatUpdateMode);
 
   return (
     <ControlCard
@@ -31,7 +31,7 @@ export function LocationCard(): ReactElement {
       icon="navigate-outline"
       accessory={
         <AppText variant="caption" isSecondary>
-          {updates}
+          {updateMode}
         </AppText>
       }
     >
@@ -41,17 +41,17 @@ export function LocationCard(): ReactElement {
         value={access.permission}
         onChange={(permission) => setAccess({ permission })}
       />
-      <SwitchRow
+      <ControlSwitchRow
         label="GPS signal"
         value={hasGpsSignal}
         onChange={(value) => vehicle.state.setState({ hasGpsSignal: value })}
       />
-      <SwitchRow
+      <ControlSwitchRow
         label="Precise location"
         value={access.isPrecise}
         onChange={(isPrecise) => setAccess({ isPrecise })}
       />
-      <SwitchRow
+      <ControlSwitchRow
         label="Location services"
         value={access.areServicesEnabled}
         onChange={(areServicesEnabled) => setAccess({ areServicesEnabled })}

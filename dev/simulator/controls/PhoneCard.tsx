@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '../session/session.context';
 import { ControlCard } from '../ui/ControlCard';
-import { OptionRow, SwitchRow } from '../ui/ControlRows';
+import { ControlSwitchRow, OptionRow } from '../ui/ControlRows';
 
 const TIME_OF_DAY_OPTIONS = [
   { value: 'now', title: 'Now' },
@@ -40,17 +40,17 @@ export function PhoneCard(): ReactElement {
         value={settings.language}
         onChange={(language) => systemSettings.setState({ language })}
       />
-      <SwitchRow
+      <ControlSwitchRow
         label="Network"
         value={settings.isOnline}
         onChange={(isOnline) => systemSettings.setState({ isOnline })}
       />
-      <SwitchRow
+      <ControlSwitchRow
         label="App in foreground"
         value={isForeground}
         onChange={fakes.lifecycle.setForeground}
       />
-      <SwitchRow label="Disk full" value={isDiskFull} onChange={setDiskFull} />
+      <ControlSwitchRow label="Disk full" value={isDiskFull} onChange={setDiskFull} />
     </ControlCard>
   );
 }

@@ -6,7 +6,7 @@ import { isInInterval, type Interval } from '../../simulation/route';
 import type { SimulatedDrive } from '../drive/simulated-drive';
 import { COLORS, HARDWARE_COLORS } from '../ui/colors';
 
-function describePosition({ route, tunnels, distanceM }: SimulatedDrive): string {
+function formatRoutePosition({ route, tunnels, distanceM }: SimulatedDrive): string {
   if (distanceM >= route.lengthM) return 'End of the route';
   if (!isInInterval(route.motorway, distanceM)) return 'On a ramp';
   if (tunnels.some((tunnel) => isInInterval(tunnel, distanceM))) return 'In a tunnel';
@@ -21,7 +21,7 @@ export function RouteProgress({ drive }: { drive: SimulatedDrive }): ReactElemen
   const distanceM = Math.min(drive.distanceM, route.lengthM);
   const formatPercentage = (lengthM: number): `${number}%` => `${(100 * lengthM) / route.lengthM}%`;
 
-  function getBounds(interval: Interval): ViewStyle {
+  function getIntervalStyle(interval: Interval): ViewStyle {
     const startM = Math.max(interval.startM, route.motorway.startM);
     const endM = Math.min(interval.endM, route.motorway.endM);
     return { left: formatPercentage(startM), width: formatPercentage(endM - startM) };
@@ -32,16 +32,16 @@ export function RouteProgress({ drive }: { drive: SimulatedDrive }): ReactElemen
       <View style={styles.line}>
         <View style={styles.road} />
         {route.sections.map((section) => (
-          <View key={section.startM} style={[styles.section, getBounds(section)]} />
+          <View key={section.startM} style={[styles.section, getIntervalStyle(section)]} />
         ))}
         {tunnels.map((tunnel) => (
-          <View key={tunnel.startM} style={[styles.tunnel, getBounds(tunnel)]} />
+          <View key={tunnel.startM} style={[styles.tunnel, getIntervalStyle(tunnel)]} />
         ))}
         <View style={[styles.vehicle, { left: formatPercentage(distanceM) }]} />
       </View>
       <View style={styles.captions}>
         <AppText variant="caption" isSecondary>
-          {describePosition(drive)}
+          {formatRoutePosition(drive)}
         </AppText>
         <AppText variant="caption" isSecondary style={styles.distance}>
           {formatKm(distanceM)} of {formatKm(route.lengthM)} km

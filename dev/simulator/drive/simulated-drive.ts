@@ -49,9 +49,12 @@ export function createDrive(plan: DrivePlan): SimulatedDrive {
 
 /** Past the end of its route, the vehicle brakes to a standstill. */
 export function advanceDrive(drive: SimulatedDrive, durationS: number): SimulatedDrive {
-  const desiredKmh = getDesiredSpeedKmh(drive.plan, drive.route, drive.distanceM);
+  const desiredSpeedKmh = getDesiredSpeedKmh(drive.plan, drive.route, drive.distanceM);
   const maxChangeKmh = MAX_ACCELERATION_KMH_PER_S * durationS;
-  const changeKmh = Math.max(-maxChangeKmh, Math.min(maxChangeKmh, desiredKmh - drive.speedKmh));
+  const changeKmh = Math.max(
+    -maxChangeKmh,
+    Math.min(maxChangeKmh, desiredSpeedKmh - drive.speedKmh),
+  );
   return {
     ...drive,
     speedKmh: drive.speedKmh + changeKmh,

@@ -8,7 +8,7 @@ import { COLORS } from '../ui/colors';
 import { ControlButton } from '../ui/ControlButton';
 import { ControlCard } from '../ui/ControlCard';
 
-/** Stands for the rest of the phone: the app's notification and its page in the system settings. */
+/** Simulates the system UI: the app's notification and its page in the system settings. */
 export function BackgroundScreen(): ReactElement {
   const { lifecycle, location } = useSession().fakes;
   const subscription = useStore(location.state, (state) => state.subscription);

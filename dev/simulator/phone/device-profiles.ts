@@ -1,9 +1,5 @@
 import type { EdgeInsets } from 'react-native-safe-area-context';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/hooks/use-measured-size';
 
 export interface ScreenGeometry extends Size {
   insets: EdgeInsets;

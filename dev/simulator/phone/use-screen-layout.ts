@@ -6,11 +6,11 @@ import {
   type ScreenGeometry,
 } from './device-profiles';
 
-const WIDE_MIN_WIDTH = 860;
-const WIDE_MIN_HEIGHT = 520;
+const MIN_FRAMED_WIDTH = 860;
+const MIN_FRAMED_HEIGHT = 520;
 const MIN_CONTROLS_WIDTH = 420;
-const MIN_STAGE_WIDTH = 380;
-const STAGE_PADDING = 40;
+const MIN_PREVIEW_PANE_WIDTH = 380;
+const PREVIEW_PANE_PADDING = 40;
 const TOOLBAR_HEIGHT = 28;
 
 export const BUTTON_STRIP_HEIGHT = 32;
@@ -27,7 +27,7 @@ export interface ScreenLayout {
   hasSystemInsets: boolean;
   geometry: ScreenGeometry;
   scale: number;
-  stageWidth: number;
+  previewPaneWidth: number;
 }
 
 export function useScreenLayout({ deviceName, isLandscape }: DeviceSelection): ScreenLayout {
@@ -35,20 +35,23 @@ export function useScreenLayout({ deviceName, isLandscape }: DeviceSelection): S
   const systemInsets = useSafeAreaInsets();
   const hasSystemInsets = Object.values(systemInsets).some((inset) => inset > 0);
 
-  if (hasSystemInsets || frame.width < WIDE_MIN_WIDTH || frame.height < WIDE_MIN_HEIGHT) {
+  if (hasSystemInsets || frame.width < MIN_FRAMED_WIDTH || frame.height < MIN_FRAMED_HEIGHT) {
     const geometry = getFullSizeGeometry(frame);
     if (hasSystemInsets) {
       geometry.insets = { ...systemInsets, top: systemInsets.top + BUTTON_STRIP_HEIGHT };
     }
-    return { isFramed: false, hasSystemInsets, geometry, scale: 1, stageWidth: frame.width };
+    return { isFramed: false, hasSystemInsets, geometry, scale: 1, previewPaneWidth: frame.width };
   }
 
   const geometry = getDeviceGeometry(deviceName, isLandscape);
   const scale = Math.min(
     1,
-    (frame.width - MIN_CONTROLS_WIDTH - 2 * STAGE_PADDING) / geometry.width,
-    (frame.height - TOOLBAR_HEIGHT - 2 * STAGE_PADDING) / geometry.height,
+    (frame.width - MIN_CONTROLS_WIDTH - 2 * PREVIEW_PANE_PADDING) / geometry.width,
+    (frame.height - TOOLBAR_HEIGHT - 2 * PREVIEW_PANE_PADDING) / geometry.height,
   );
-  const stageWidth = Math.max(MIN_STAGE_WIDTH, geometry.width * scale + 2 * STAGE_PADDING);
-  return { isFramed: true, hasSystemInsets, geometry, scale, stageWidth };
+  const previewPaneWidth = Math.max(
+    MIN_PREVIEW_PANE_WIDTH,
+    geometry.width * scale + 2 * PREVIEW_PANE_PADDING,
+  );
+  return { isFramed: true, hasSystemInsets, geometry, scale, previewPaneWidth };
 }

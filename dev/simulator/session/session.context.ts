@@ -5,6 +5,6 @@ export const SessionContext = createContext<SimulatorSession | null>(null);
 
 export function useSession(): SimulatorSession {
   const session = use(SessionContext);
-  if (!session) throw new Error('useSession must be called inside SessionContext');
+  if (!session) throw new Error('useSession requires a SessionContext provider, received null');
   return session;
 }

@@ -6,7 +6,7 @@ import type { FakeServices } from '../../fakes/create-fake-services';
 /** Daylight and darkness anywhere in Italy, in every season. */
 const UTC_HOURS: Record<ThemeMode, number> = { day: 11, night: 21 };
 
-/** The simulated phone's own settings. They outlast a reinstall of the app. */
+/** The simulated phone's own settings. They persist across a reinstall of the app. */
 export interface SystemSettings {
   isOnline: boolean;
   language: Language;

@@ -22,7 +22,7 @@ export function ControlRow(props: { label: string; children: ReactNode }): React
   );
 }
 
-export function ControlSwitch({ label, value, onChange }: SwitchProps): ReactElement {
+function ControlSwitch({ label, value, onChange }: SwitchProps): ReactElement {
   return (
     <Switch
       {...THUMB_COLORS}
@@ -34,7 +34,22 @@ export function ControlSwitch({ label, value, onChange }: SwitchProps): ReactEle
   );
 }
 
-export function SwitchRow(props: SwitchProps): ReactElement {
+/** A switch for the title row of a card. `caption` is its visible text. */
+export function AccessorySwitch({
+  caption,
+  ...props
+}: SwitchProps & { caption: string }): ReactElement {
+  return (
+    <>
+      <AppText variant="caption" isSecondary>
+        {caption}
+      </AppText>
+      <ControlSwitch {...props} />
+    </>
+  );
+}
+
+export function ControlSwitchRow(props: SwitchProps): ReactElement {
   return (
     <ControlRow label={props.label}>
       <ControlSwitch {...props} />

@@ -7,14 +7,16 @@ describe('file storage', () => {
     [2, 'ab'],
   ])(
     'a write interrupted at step %i leaves "%s" for the next launch',
-    async (stepIndex, expected) => {
+    async (stepIndex, expectedContent) => {
       const { files, backingStore } = createFakeServices();
       await files.writeFile('a.json', 'old');
       files.interruptAtStep(stepIndex);
 
       await expect(files.writeFile('a.json', 'abcd')).rejects.toThrow('interrupted');
 
-      expect(await createFakeServices({ backingStore }).files.readFile('a.json')).toBe(expected);
+      expect(await createFakeServices({ backingStore }).files.readFile('a.json')).toBe(
+        expectedContent,
+      );
     },
   );
 
@@ -60,9 +62,9 @@ test('requests fail while offline', async () => {
 test('a hanging purchase takes the outcome that is set when the store recovers', async () => {
   const { billing } = createFakeServices();
   billing.state.setState({ availability: 'hanging' });
-  const purchase = billing.buy();
+  const purchasePromise = billing.buy();
 
   billing.state.setState({ availability: 'available', buyOutcome: 'cancelled' });
 
-  expect(await purchase).toBe('cancelled');
+  expect(await purchasePromise).toBe('cancelled');
 });

@@ -36,7 +36,7 @@ function findFinalAverage(snapshots) {
   return snapshots.find((snapshot) => snapshot.state === 'exited').result.average;
 }
 
-function removeRepeats(values) {
+function removeConsecutiveDuplicates(values) {
   return values.filter((value, index) => value !== values[index - 1]);
 }
 
@@ -61,7 +61,7 @@ test('the recovering preset goes from red through amber to green', async () => {
   const snapshots = await simulator.recordDrive({ preset: 'recovering' });
 
   const statuses = snapshots.flatMap((snapshot) => snapshot.average?.status ?? []);
-  expect(removeRepeats(statuses)).toEqual(['red', 'amber', 'green']);
+  expect(removeConsecutiveDuplicates(statuses)).toEqual(['red', 'amber', 'green']);
 });
 
 test('the tunnel preset interrupts the signal once', async () => {
@@ -70,7 +70,7 @@ test('the tunnel preset interrupts the signal once', async () => {
   const statuses = snapshots
     .filter(({ state }) => state === 'inSection')
     .map(({ gpsStatus }) => gpsStatus);
-  expect(removeRepeats(statuses)).toEqual(['good', 'estimated', 'good']);
+  expect(removeConsecutiveDuplicates(statuses)).toEqual(['good', 'estimated', 'good']);
 });
 
 test.each([
@@ -95,8 +95,8 @@ test('Milan to Rome announces the end of every section once', async () => {
 
   await simulator.recordDrive({ sections });
 
-  const endings = simulator.speech
+  const exitPhrases = simulator.speech
     .getSpokenTexts()
     .filter((text) => text.includes('Section ended'));
-  expect(endings).toHaveLength(sections.length);
+  expect(exitPhrases).toHaveLength(sections.length);
 });
