@@ -21,14 +21,17 @@ test.each([
   ['granted', 'undetermined', 'whileInUse'],
   ['granted', 'denied', 'whileInUse'],
   ['granted', 'granted', 'always'],
-])('foreground %s and background %s read as %s', async (foreground, background, permission) => {
-  mockPermissions({ foreground, background });
-  expect(await location.getAccess()).toEqual({
-    permission,
-    isPrecise: true,
-    areServicesEnabled: true,
-  });
-});
+])(
+  'foreground %s and background %s read as %s',
+  async (foreground, background, expectedPermission) => {
+    mockPermissions({ foreground, background });
+    expect(await location.getAccess()).toEqual({
+      permission: expectedPermission,
+      isPrecise: true,
+      areServicesEnabled: true,
+    });
+  },
+);
 
 test('approximate location is granted but not precise', async () => {
   mockPermissions({ isPrecise: false });

@@ -68,21 +68,21 @@ describe.each([
   ['is stopped', () => speech.stopSpeech(), 'resolved'],
   ['reports no end', () => advanceTime(PHRASE_TIMEOUT_MS), 'Speech did not finish within 20000 ms'],
 ])('a phrase that %s', (_description, endPhrase, expectedOutcome) => {
-  let outcome;
+  let outcomePromise;
 
   beforeEach(async () => {
-    outcome = queuePhrase('uno');
+    outcomePromise = queuePhrase('uno');
     await advanceTime(AUDIO_ROUTE_DELAY_MS);
   });
 
   test(`settles as "${expectedOutcome}"`, async () => {
     await endPhrase();
-    expect(await outcome).toBe(expectedOutcome);
+    expect(await outcomePromise).toBe(expectedOutcome);
   });
 
   test('releases focus, so that music resumes', async () => {
     await endPhrase();
-    await outcome;
+    await outcomePromise;
     expect(hasFocus).toBe(false);
   });
 
@@ -126,10 +126,10 @@ test('nothing is spoken when focus is refused during a call', async () => {
 
 test('a failure to release focus does not fail a spoken phrase', async () => {
   AudioFocus.releaseFocus.mockRejectedValue(new Error('Session is busy'));
-  const outcome = queuePhrase('uno');
+  const outcomePromise = queuePhrase('uno');
   await advanceTime(AUDIO_ROUTE_DELAY_MS);
   getSpeechOptions().onDone();
-  expect(await outcome).toBe('resolved');
+  expect(await outcomePromise).toBe('resolved');
 });
 
 describePlatform('ios', () => {

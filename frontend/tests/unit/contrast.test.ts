@@ -31,7 +31,7 @@ describe.each(Object.entries(PALETTES))('%s palette', (_mode, palette) => {
     expect(findPairsBelow(MIN_TEXT_CONTRAST, pairs)).toEqual([]);
   });
 
-  test('the star and the switch track have a contrast of 3 or more', () => {
+  test('the star, switchTrack and primary colors have a contrast of 3 or more', () => {
     const pairs = createPairs([palette.star, palette.switchTrack, palette.primary], [palette.card]);
     expect(findPairsBelow(MIN_GRAPHIC_CONTRAST, pairs)).toEqual([]);
   });

@@ -7,7 +7,7 @@ import type { SpeechService } from '../app-services';
 import { ignoreError } from './ignore-error';
 import { getVoiceOptions } from './speech-voice';
 
-/** A Bluetooth route needs this long to open, or it cuts the first word. */
+/** A Bluetooth route needs this long to open, or it truncates the first word. */
 const AUDIO_ROUTE_DELAY_MS = 400;
 /** iOS reports no speech error, so only a timeout ends an interrupted phrase. */
 const PHRASE_TIMEOUT_MS = 20_000;
