@@ -2,8 +2,8 @@ type Environment = Record<string, string | undefined>;
 
 const RELEASE_PROFILES = ['preview', 'production'];
 
-/** A switch is on unless its variable is `0`. */
-export function isSwitchEnabled(environment: Environment, variableName: string): boolean {
+/** A flag is enabled unless the variable `variableName` is `0`. */
+export function isBuildFlagEnabled(environment: Environment, variableName: string): boolean {
   const value = environment[variableName] || '1';
   if (value !== '0' && value !== '1') {
     throw new Error(`${variableName} must be "0" or "1", received "${value}"`);

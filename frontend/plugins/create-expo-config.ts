@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
 import { LANGUAGES } from '../src/i18n/language';
 import { PALETTES } from '../src/theme/palettes';
-import { isSwitchEnabled } from './build-settings';
+import { isBuildFlagEnabled } from './build-settings';
 import {
   BLOCKED_ANDROID_PERMISSIONS,
   getIosPurposeStrings,
@@ -87,10 +87,10 @@ function createBaseConfig({ name, slug, applicationId }: AppIdentity): ExpoConfi
 export function createExpoConfig(identity: AppIdentity): ExpoConfig {
   // The car library stays linked in every build, because the bundle always imports it.
   const plugins = [withBackgroundModes, withAndroidAutoCategory, withAndroidAutoKeepRule];
-  if (isSwitchEnabled(process.env, 'TRATTA_CARPLAY')) {
+  if (isBuildFlagEnabled(process.env, 'TRATTA_CARPLAY')) {
     plugins.push(withCarPlayScene, withCarPlayLaunch);
   }
-  if (!isSwitchEnabled(process.env, 'TRATTA_ANDROID_AUTO')) {
+  if (!isBuildFlagEnabled(process.env, 'TRATTA_ANDROID_AUTO')) {
     plugins.push(withoutAndroidAutoService);
   }
   return plugins.reduce((config, applyPlugin) => applyPlugin(config), createBaseConfig(identity));

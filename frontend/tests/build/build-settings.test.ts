@@ -1,5 +1,6 @@
-import { assertReleaseApiUrl, isSwitchEnabled } from '../../plugins/build-settings';
-import { createTemporaryDirectory, introspectNativeConfig, runExpo } from './support/expo-cli';
+import { assertReleaseApiUrl, isBuildFlagEnabled } from '../../plugins/build-settings';
+import { createTemporaryDirectory, runExpo } from './support/expo-cli';
+import { prebuildProject } from './support/prebuild';
 
 const API_URL_ERROR = 'EXPO_PUBLIC_API_URL must be an https:// URL in a release build';
 
@@ -44,7 +45,7 @@ describe('EXPO_PUBLIC_API_URL', () => {
 
 describe('car integrations', () => {
   test('the simulator project has both with no variable set', async () => {
-    expect(summarizeCarIntegrations(await introspectNativeConfig('dev'))).toEqual({
+    expect(summarizeCarIntegrations(await prebuildProject('dev'))).toEqual({
       hasCarPlayScene: true,
       hasCarPlayEntitlement: true,
       removedAndroidEntries: [],
@@ -52,7 +53,7 @@ describe('car integrations', () => {
   });
 
   test('TRATTA_CARPLAY=0 removes only CarPlay', async () => {
-    const nativeConfig = await introspectNativeConfig('frontend', { TRATTA_CARPLAY: '0' });
+    const nativeConfig = await prebuildProject('frontend', { TRATTA_CARPLAY: '0' });
     expect(summarizeCarIntegrations(nativeConfig)).toEqual({
       hasCarPlayScene: false,
       hasCarPlayEntitlement: false,
@@ -61,7 +62,7 @@ describe('car integrations', () => {
   });
 
   test('TRATTA_ANDROID_AUTO=0 removes only Android Auto', async () => {
-    const nativeConfig = await introspectNativeConfig('frontend', { TRATTA_ANDROID_AUTO: '0' });
+    const nativeConfig = await prebuildProject('frontend', { TRATTA_ANDROID_AUTO: '0' });
     expect(summarizeCarIntegrations(nativeConfig)).toEqual({
       hasCarPlayScene: true,
       hasCarPlayEntitlement: true,
@@ -72,8 +73,8 @@ describe('car integrations', () => {
     });
   });
 
-  test('a switch value other than 0 or 1 is an error', () => {
-    expect(() => isSwitchEnabled({ TRATTA_CARPLAY: 'off' }, 'TRATTA_CARPLAY')).toThrow(
+  test('a build flag value other than 0 or 1 is an error', () => {
+    expect(() => isBuildFlagEnabled({ TRATTA_CARPLAY: 'off' }, 'TRATTA_CARPLAY')).toThrow(
       'TRATTA_CARPLAY must be "0" or "1", received "off"',
     );
   });

@@ -39,7 +39,7 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     },
   );
 
-  test('contains the server address', () => {
+  test('contains EXPO_PUBLIC_API_URL', () => {
     expect(readOutput(bundlePath).includes(API_URL)).toBe(true);
   });
 });

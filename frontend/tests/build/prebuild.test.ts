@@ -1,17 +1,12 @@
-import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import plist from '@expo/plist';
-import { AndroidConfig } from 'expo/config-plugins';
 import { permissionMessages } from '@/i18n/messages/permission.messages';
 import { version } from '../../package.json';
-import { createTemporaryDirectory, REPOSITORY_ROOT, runExpo } from './support/expo-cli';
+import { prebuildProject } from './support/prebuild';
 
-const workspaceDirectory = createTemporaryDirectory();
-const projectDirectory = path.join(workspaceDirectory, 'frontend');
-let infoPlist, manifest;
+let entitlements, infoPlist, manifest, privacyManifest, projectDirectory;
 
 const readText = (filePath) => readFileSync(path.join(projectDirectory, filePath), 'utf8');
-const readPlist = (fileName) => plist.parse(readText(`ios/Tratta/${fileName}`));
 
 function listPermissions({ isRemoved }) {
   return manifest['uses-permission']
@@ -20,23 +15,8 @@ function listPermissions({ isRemoved }) {
 }
 
 beforeAll(async () => {
-  for (const entryName of ['app.config.ts', 'package.json', 'assets', 'plugins', 'src']) {
-    cpSync(
-      path.join(REPOSITORY_ROOT, 'frontend', entryName),
-      path.join(projectDirectory, entryName),
-      { recursive: true },
-    );
-  }
-  symlinkSync(
-    path.join(REPOSITORY_ROOT, 'node_modules'),
-    path.join(workspaceDirectory, 'node_modules'),
-    'junction',
-  );
-  await runExpo(projectDirectory, ['prebuild', '--no-install']);
-
-  infoPlist = readPlist('Info.plist');
-  const manifestPath = await AndroidConfig.Paths.getAndroidManifestAsync(projectDirectory);
-  ({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath));
+  ({ entitlements, infoPlist, manifest, privacyManifest, projectDirectory } =
+    await prebuildProject('frontend'));
 });
 
 describe('the iOS project', () => {
@@ -69,7 +49,7 @@ describe('the iOS project', () => {
   });
 
   test('declares no tracking and no collected data', () => {
-    expect(readPlist('PrivacyInfo.xcprivacy')).toMatchObject({
+    expect(privacyManifest).toMatchObject({
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: [],
     });
@@ -90,7 +70,7 @@ describe('the iOS project', () => {
   });
 
   test('has only the CarPlay entitlement', () => {
-    expect(readPlist('Tratta.entitlements')).toEqual({
+    expect(entitlements).toEqual({
       'com.apple.developer.carplay-driving-task': true,
     });
   });
@@ -115,7 +95,7 @@ describe('the iOS project', () => {
     expect(infoPlist.UIUserInterfaceStyle).toBe('Automatic');
   });
 
-  test('has a navy root view', () => {
+  test('has the launch color on its root view', () => {
     expect(infoPlist.RCTRootViewBackgroundColor).toBe(0xff081320);
   });
 });
@@ -157,11 +137,14 @@ describe('the Android project', () => {
     );
   });
 
-  test.each(['splashscreen_background', 'activityBackground'])('has a navy %s', (colorName) => {
-    expect(readText('android/app/src/main/res/values/colors.xml')).toContain(
-      `<color name="${colorName}">#081320</color>`,
-    );
-  });
+  test.each(['splashscreen_background', 'activityBackground'])(
+    'has the launch color as %s',
+    (colorName) => {
+      expect(readText('android/app/src/main/res/values/colors.xml')).toContain(
+        `<color name="${colorName}">#081320</color>`,
+      );
+    },
+  );
 
   test.each([
     'drawable-xxxhdpi/location_foreground_service_icon.png',

@@ -54,16 +54,3 @@ export async function runAutolinking(projectDirectory, command, platform) {
     ]),
   );
 }
-
-/** The Info.plist, entitlements and Android manifest that prebuild would write. */
-export async function introspectNativeConfig(projectDirectory, environment) {
-  const config = JSON.parse(
-    await runExpo(projectDirectory, ['config', '--type', 'introspect', '--json'], environment),
-  );
-  const { ios, android } = config._internal.modResults;
-  return {
-    infoPlist: ios.infoPlist,
-    entitlements: ios.entitlements,
-    manifest: android.manifest.manifest,
-  };
-}
