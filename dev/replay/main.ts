@@ -1,10 +1,14 @@
-import { loadSectionsPayload } from '@tratta/backend';
-import { ERROR_EXIT_CODE, runCommand } from '@tratta/backend/src/commands/run-command';
-import { readTextFile, resolveUserPath } from '@tratta/backend/src/input/files';
-import { parseJson } from '@tratta/backend/src/input/json';
+import {
+  ERROR_EXIT_CODE,
+  loadSectionsPayload,
+  parseJson,
+  readTextFile,
+  resolveUserPath,
+  runCommand,
+} from '@tratta/backend';
 import { sectionsPayloadSchema, type EngineContext } from '@tratta/core';
 import { Command, Option } from 'commander';
-import { createEngineContext } from '../bench/engine-context';
+import { createEngineContext } from './engine-context';
 import { formatJsonLine } from './format-json';
 import { formatRunTable } from './format-table';
 import { parseTrace } from './parse-trace';

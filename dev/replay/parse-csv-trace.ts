@@ -1,4 +1,4 @@
-import { describeError, InputError, quoteValue } from '@tratta/backend/src/input/input-error';
+import { describeError, InputError, quoteValue } from '@tratta/backend';
 import type { Fix } from '@tratta/core';
 import { CsvError, parse } from 'csv-parse/sync';
 import { parseOptionalNumber } from './parse-number';

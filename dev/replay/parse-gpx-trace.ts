@@ -1,4 +1,4 @@
-import { describeError, InputError, quoteValue } from '@tratta/backend/src/input/input-error';
+import { describeError, InputError, quoteValue } from '@tratta/backend';
 import type { Fix } from '@tratta/core';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';

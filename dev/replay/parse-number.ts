@@ -1,4 +1,4 @@
-import { InputError, quoteValue } from '@tratta/backend/src/input/input-error';
+import { InputError, quoteValue } from '@tratta/backend';
 
 const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 const UNKNOWN_PATTERN = /^(|null|nan|[+-]?inf(inity)?)$/i;

@@ -1,4 +1,4 @@
-import { InputError } from '@tratta/backend/src/input/input-error';
+import { InputError } from '@tratta/backend';
 import type { Fix } from '@tratta/core';
 import { median } from 'simple-statistics';
 import { parseCsvTrace } from './parse-csv-trace';

@@ -2,7 +2,7 @@ import { loadSectionsPayload } from '@tratta/backend';
 import fc from 'fast-check';
 import { scoreDrive } from '../../bench/accuracy/score-drive';
 import { summarizeScores } from '../../bench/accuracy/summarize-scores';
-import { createEngineContext } from '../../bench/engine-context';
+import { createEngineContext } from '../../replay/engine-context';
 import { replayFixes } from '../../replay/replay-fixes';
 import { createChainCourse } from '../../simulation/courses';
 import { simulateDrive, simulateScenario } from '../../simulation/drive';
