@@ -4,3 +4,4 @@ export { readTextFile, resolveUserPath } from './input/files';
 export { describeError, InputError, quoteValue } from './input/input-error';
 export { parseJson } from './input/json';
 export { createServer } from './server/create-server';
+export { DEFAULT_SERVER_PORT, parsePortVariable } from './server/settings';
