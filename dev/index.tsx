@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { registerFallbackFont } from './simulator/page/fallback-font';
 import { preserveInputFocus } from './simulator/page/input-focus';
+import { ignoreNativeDriverWarning } from './simulator/page/native-driver-warning';
 import {
   createSimulatorSession,
   type SimulatorSession,
@@ -19,6 +20,7 @@ const isBrowser = Platform.OS === 'web';
 if (isBrowser) {
   registerFallbackFont();
   preserveInputFocus();
+  ignoreNativeDriverWarning();
 }
 
 const hasDeviceAdapters = !isBrowser && process.env.EXPO_PUBLIC_DEVICE_ADAPTERS === 'true';

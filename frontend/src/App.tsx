@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { Suspense, use, useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { FirstRunScreen } from '@/features/onboarding/screens/FirstRunScreen';
+import { OnboardingScreen } from '@/features/onboarding/screens/OnboardingScreen';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { AppRuntime } from '@/runtime/app-runtime';
 import { RuntimeContext } from '@/runtime/runtime.context';
@@ -23,7 +23,7 @@ function LoadedApp({ runtimePromise }: AppProps): ReactElement {
     <RuntimeContext value={runtime}>
       <ThemeModeContext value={mode}>
         <StatusBar style={mode === 'night' ? 'light' : 'dark'} />
-        {step ? <FirstRunScreen step={step} /> : <RootNavigator />}
+        {step ? <OnboardingScreen step={step} /> : <RootNavigator />}
       </ThemeModeContext>
     </RuntimeContext>
   );

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SearchField } from '@/features/sections/components/SearchField';
 import { useSectionSearch } from '@/features/sections/hooks/use-section-search';
 import { useSections } from '@/features/sections/hooks/use-sections';
-import { describeSection } from '@/features/sections/utils/section-text';
+import { formatSectionAccessibilityLabel } from '@/features/sections/utils/section-text';
 import { findMilanToRomeSections, findSectionChain } from '../../simulation/section-chain';
 import { useSession } from '../session/session.context';
 import { ControlButton } from '../ui/ControlButton';
@@ -40,7 +40,7 @@ export function RoutePicker({ onClose }: { onClose: () => void }): ReactElement 
     const sections = isChain ? findSectionChain(allSections, item.id) : [item];
     return (
       <Touchable
-        label={describeSection(item, [])}
+        label={formatSectionAccessibilityLabel(item, [])}
         onPress={() => selectRoute(sections)}
         style={styles.route}
       >

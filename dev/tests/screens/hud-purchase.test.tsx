@@ -66,7 +66,7 @@ describe('purchase sheet', () => {
 });
 
 describe('HUD', () => {
-  test('it shows the current speed, the average and the limit', async () => {
+  test('the HUD shows the current speed, the average and the limit', async () => {
     const { vehicle } = await renderHud();
     await runAndSettle(() => vehicle.driveTo(2000, 120));
     expect(screen.getByLabelText('Current, 120 kilometres per hour')).toBeOnTheScreen();
@@ -87,12 +87,12 @@ describe('HUD', () => {
     expect(services.screen.state.getState().isMaxBrightness).toBe(false);
   });
 
-  test('it holds a wake lock', async () => {
+  test('the HUD holds a wake lock', async () => {
     const { services } = await renderHud();
     expect(services.screen.state.getState().wakeLockTags).toEqual(['hud']);
   });
 
-  test('it opens for a premium user while the store is unavailable', async () => {
+  test('the HUD opens for a premium user while the store is unavailable', async () => {
     const { services } = await renderHud();
     await pressHud(2100);
     services.billing.state.setState({ availability: 'unavailable' });

@@ -41,6 +41,7 @@ test.each([
 
 test('the Night theme is applied to native controls', async () => {
   const { services } = await renderSettings();
+  expect(services.screen.state.getState().themeMode).toBe('day');
   await pressControl('Night', 'radio');
   expect(services.screen.state.getState().themeMode).toBe('night');
 });

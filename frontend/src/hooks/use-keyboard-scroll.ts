@@ -1,8 +1,10 @@
-import { useEffect, useRef, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import { Keyboard, type LayoutChangeEvent, type ScrollViewInstance } from 'react-native';
 
 interface KeyboardScroll {
   scrollRef: RefObject<ScrollViewInstance | null>;
+  /** The `onLayout` handler of the scroll view, which on Android shrinks after the keyboard opens. */
+  handleScrollLayout: () => void;
   /** The `onLayout` handler of the target, a direct child of the scroll view. */
   handleTargetLayout: (event: LayoutChangeEvent) => void;
 }
@@ -12,15 +14,18 @@ export function useKeyboardScroll(): KeyboardScroll {
   const scrollRef = useRef<ScrollViewInstance>(null);
   const targetY = useRef(0);
 
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollRef.current?.scrollTo({ y: targetY.current }),
-    );
-    return () => subscription.remove();
+  const scrollToTarget = useCallback(() => {
+    if (Keyboard.isVisible()) scrollRef.current?.scrollTo({ y: targetY.current });
   }, []);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollToTarget);
+    return () => subscription.remove();
+  }, [scrollToTarget]);
 
   return {
     scrollRef,
+    handleScrollLayout: scrollToTarget,
     handleTargetLayout: (event) => {
       targetY.current = event.nativeEvent.layout.y;
     },

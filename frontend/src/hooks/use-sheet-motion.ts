@@ -11,12 +11,11 @@ interface SheetMotion {
 }
 
 function animateToOrigin(offsetY: Animated.Value): void {
-  // PanResponder sets the same value from JavaScript.
   Animated.spring(offsetY, {
     toValue: 0,
     bounciness: 0,
     speed: 20,
-    useNativeDriver: false,
+    useNativeDriver: true,
   }).start();
 }
 

@@ -18,7 +18,7 @@ export function createSpeedFigure(
     label,
     value: speedKmh === null ? NO_FIGURE : String(speedKmh),
     unit: messages.common.kmh,
-    accessibilityLabel: `${label}, ${messages.common.describeSpeed(speedKmh)}`,
+    accessibilityLabel: `${label}, ${messages.common.formatSpokenSpeed(speedKmh)}`,
   };
 }
 
@@ -32,12 +32,12 @@ export function createDistanceFigure(
     label,
     value,
     unit: messages.common.km,
-    accessibilityLabel: `${label}, ${messages.common.describeDistance(value)}`,
+    accessibilityLabel: `${label}, ${messages.common.formatSpokenDistance(value)}`,
   };
 }
 
 export function createDurationFigure(label: string, durationS: number, { messages }: I18n): Figure {
-  const description = messages.common.describeDuration(
+  const description = messages.common.formatSpokenDuration(
     Math.floor(durationS / 60),
     Math.floor(durationS % 60),
   );

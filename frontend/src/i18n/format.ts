@@ -6,7 +6,8 @@ export const NO_FIGURE = '—';
 export interface Formatter {
   /** Kilometres with one decimal and no unit: "6.4" or "6,4". */
   formatKm: (distanceM: number) => string;
-  formatInteger: (value: number) => string;
+  /** The same with its unit. */
+  formatDistance: (distanceM: number) => string;
   formatCoordinate: (degrees: number) => string;
   formatDate: (isoDate: string) => string;
   formatTime: (isoDate: string) => string;
@@ -18,7 +19,6 @@ function createFormatter(locale: string): Formatter {
       minimumFractionDigits: digitCount,
       maximumFractionDigits: digitCount,
     });
-  const integerFormat = createDecimalFormat(0);
   const kmFormat = createDecimalFormat(1);
   const coordinateFormat = createDecimalFormat(4);
   const dateFormat = new Intl.DateTimeFormat(locale, {
@@ -30,7 +30,7 @@ function createFormatter(locale: string): Formatter {
 
   return {
     formatKm: (distanceM) => kmFormat.format(distanceM / 1000),
-    formatInteger: (value) => integerFormat.format(value),
+    formatDistance: (distanceM) => `${kmFormat.format(distanceM / 1000)}\u00a0km`,
     formatCoordinate: (degrees) => `${coordinateFormat.format(degrees)}°`,
     formatDate: (isoDate) => dateFormat.format(new Date(isoDate)),
     formatTime: (isoDate) => timeFormat.format(new Date(isoDate)),

@@ -1,15 +1,18 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { Route } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFrameLayout } from '@/hooks/use-frame-layout';
 import { useI18n } from '@/i18n/use-i18n';
 import { usePalette } from '@/theme/theme.context';
-import { TAB_BAR_SIZE } from '@/theme/tokens';
 import type { TabParams } from './routes';
+
+/** Without the safe area. */
+const BAR_HEIGHT = 52;
+const RAIL_WIDTH = 80;
 
 const TAB_ICONS = { Drive: 'speedometer', Sections: 'list', Settings: 'settings' } as const;
 
@@ -26,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View
-      role="tablist"
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
       style={[
         { backgroundColor: palette.card, borderColor: palette.border },
         isLandscape
@@ -66,6 +69,6 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', justifyContent: 'center', borderTopWidth: 1 },
   rail: { justifyContent: 'center', borderRightWidth: 1 },
   tab: { alignItems: 'center', gap: 2 },
-  barTab: { flex: 1, maxWidth: 200, height: TAB_BAR_SIZE.height },
-  railTab: { width: TAB_BAR_SIZE.width, height: TAB_BAR_SIZE.width },
+  barTab: { flex: 1, maxWidth: 200, minHeight: BAR_HEIGHT },
+  railTab: { width: RAIL_WIDTH, height: RAIL_WIDTH },
 });

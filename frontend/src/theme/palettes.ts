@@ -118,6 +118,5 @@ export const SIGN_COLORS = {
 export const HUD_COLORS = {
   background: '#000000',
   text: '#FFFFFF',
-  progress: '#2D6AF4',
   track: '#2A2F36',
 } as const;

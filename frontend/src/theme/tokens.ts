@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-export const SPACING = { tight: 4, small: 8, medium: 12, gutter: 16, large: 24 } as const;
+export const SPACING = { extraSmall: 4, small: 8, medium: 12, gutter: 16, large: 24 } as const;
 
 export const RADII = { input: 12, button: 14, card: 20, sheet: 26, pill: 999 } as const;
 
@@ -30,7 +30,4 @@ export const TYPOGRAPHY = {
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** The width of a three-digit figure, as a multiple of its font size. */
-export const THREE_DIGIT_WIDTH_EM = 2;
-
-/** Without the safe area: its height at the bottom in portrait, its width at the side in landscape. */
-export const TAB_BAR_SIZE = { height: 52, width: 80 } as const;
+export const THREE_DIGIT_WIDTH_EM = 2.1;

@@ -1,5 +1,5 @@
 import { createContext, use, type ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Text, useWindowDimensions, type TextProps } from 'react-native';
 import { usePalette } from '@/theme/theme.context';
 import { TYPOGRAPHY, type TextVariant } from '@/theme/tokens';
 
@@ -16,28 +16,31 @@ type AppTextProps = TextProps & {
   isCentered?: boolean;
 };
 
+/** Applies the font scale itself, because Android does not limit a scaled `lineHeight`. */
 export function AppText({
   variant = 'body',
   color,
   isSecondary,
   isCentered,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: AppTextProps): ReactElement {
   const palette = usePalette();
-  const fixedScale = use(FixedTextScaleContext);
+  const { fontScale } = useWindowDimensions();
   const typography = TYPOGRAPHY[variant];
+  const maxScale = maxFontSizeMultiplier ?? MAX_SCALED_FONT_SIZE / typography.fontSize;
+  const scale = use(FixedTextScaleContext) ?? Math.min(fontScale, maxScale);
 
   return (
     <Text
-      allowFontScaling={fixedScale === null}
-      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / typography.fontSize}
+      allowFontScaling={false}
       style={[
         typography,
-        { color: color ?? (isSecondary ? palette.secondaryText : palette.text) },
-        fixedScale !== null && {
-          fontSize: typography.fontSize * fixedScale,
-          lineHeight: typography.lineHeight * fixedScale,
+        {
+          color: color ?? (isSecondary ? palette.secondaryText : palette.text),
+          fontSize: typography.fontSize * scale,
+          lineHeight: typography.lineHeight * scale,
         },
         isCentered && { textAlign: 'center' },
         style,

@@ -32,8 +32,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACING.tight,
-    paddingTop: SPACING.tight,
+    paddingHorizontal: SPACING.extraSmall,
+    paddingTop: SPACING.extraSmall,
   },
   title: { flex: 1, marginRight: MIN_TOUCH_SIZE },
 });

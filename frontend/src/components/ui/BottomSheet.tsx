@@ -6,6 +6,9 @@ import { useCloseScreen } from '@/navigation/use-close-screen';
 import { usePalette } from '@/theme/theme.context';
 import { RADII, SPACING } from '@/theme/tokens';
 
+const MAX_SHEET_WIDTH = 580;
+const SHEET_PADDING = 20;
+
 interface BottomSheetProps {
   header: ReactNode;
   /** The buttons. They stay visible while `children` scroll. */
@@ -24,7 +27,12 @@ export function BottomSheet({ header, footer, children }: BottomSheetProps): Rea
     <View
       style={[
         styles.overlay,
-        { backgroundColor: palette.scrim, paddingTop: insets.top + SPACING.small },
+        {
+          backgroundColor: palette.scrim,
+          paddingTop: insets.top + SPACING.small,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
       ]}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={closeScreen} style={StyleSheet.absoluteFill} />
@@ -55,13 +63,11 @@ export function BottomSheet({ header, footer, children }: BottomSheetProps): Rea
   );
 }
 
-const SHEET_PADDING = 20;
-
 const styles = StyleSheet.create({
   overlay: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', overflow: 'hidden' },
   sheet: {
     width: '100%',
-    maxWidth: 580,
+    maxWidth: MAX_SHEET_WIDTH,
     flexShrink: 1,
     borderWidth: 1,
     borderBottomWidth: 0,

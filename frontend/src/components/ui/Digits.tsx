@@ -13,6 +13,8 @@ export function Digits({ value, fontSize, color }: DigitsProps): ReactElement {
   return (
     <Text
       allowFontScaling={false}
+      numberOfLines={1}
+      ellipsizeMode="clip"
       style={[
         styles.digits,
         // iOS clips glyphs in a line shorter than the font's own, so margins remove the leading.

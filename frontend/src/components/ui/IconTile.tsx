@@ -15,9 +15,12 @@ interface IconTileProps {
 /** The large icon above a message. */
 export function IconTile({ icon, size = 72, tone = 'neutral' }: IconTileProps): ReactElement {
   const palette = usePalette();
-  const side = size * (use(FixedTextScaleContext) ?? 1);
+  const sideLength = size * (use(FixedTextScaleContext) ?? 1);
   return (
-    <Card tone={tone} style={[styles.tile, { width: side, height: side, borderRadius: side / 4 }]}>
+    <Card
+      tone={tone}
+      style={[styles.tile, { width: sideLength, height: sideLength, borderRadius: sideLength / 4 }]}
+    >
       <Icon name={icon} size={size / 2} color={palette.tones[tone].icon} />
     </Card>
   );

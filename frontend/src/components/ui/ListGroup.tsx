@@ -38,8 +38,8 @@ export function ListGroup({
 
 const styles = StyleSheet.create({
   title: {
-    paddingHorizontal: SPACING.tight,
-    paddingTop: SPACING.tight,
+    paddingHorizontal: SPACING.extraSmall,
+    paddingTop: SPACING.extraSmall,
     paddingBottom: SPACING.small,
   },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFrameLayout } from '@/hooks/use-frame-layout';
 import type { Tone } from '@/theme/palettes';
 import { usePalette } from '@/theme/theme.context';
@@ -11,7 +12,7 @@ export interface ListRowProps {
   icon: IconName;
   title: string;
   body?: string;
-  /** Colours `body` when it reports a result. */
+  /** Set when `body` reports a result, which is then coloured and announced. */
   bodyTone?: Tone;
   isDestructive?: boolean;
   /** Puts `children` under the text at every font scale. */
@@ -33,6 +34,7 @@ export function ListRow({
   const { hasLargeText } = useFrameLayout();
   const isColumn = isStacked || hasLargeText;
   const destructiveColor = isDestructive ? palette.tones.red.text : undefined;
+  useAnnouncement(bodyTone && body);
 
   return (
     <View style={[styles.container, !isColumn && styles.row]}>
@@ -45,12 +47,7 @@ export function ListRow({
             {title}
           </AppText>
           {body !== undefined && (
-            <AppText
-              aria-live="polite"
-              variant="caption"
-              isSecondary
-              color={bodyTone && palette.tones[bodyTone].text}
-            >
+            <AppText variant="caption" isSecondary color={bodyTone && palette.tones[bodyTone].text}>
               {body}
             </AppText>
           )}

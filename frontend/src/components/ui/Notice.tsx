@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { Tone } from '@/theme/palettes';
 import { usePalette } from '@/theme/theme.context';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/tokens';
@@ -19,11 +20,12 @@ export interface NoticeProps {
 export function Notice({ icon, title, body, tone = 'neutral', action }: NoticeProps): ReactElement {
   const palette = usePalette();
   const colors = palette.tones[tone];
+  useAnnouncement(title);
 
   return (
     <Card tone={tone} style={styles.notice}>
       <Icon name={icon} color={colors.icon} />
-      <View accessible role="alert" aria-live="polite" style={styles.message}>
+      <View accessible role="alert" style={styles.message}>
         <AppText variant="strong" color={colors.text} style={styles.text}>
           {title}
         </AppText>

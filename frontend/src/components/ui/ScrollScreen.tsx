@@ -8,16 +8,24 @@ interface ScrollScreenProps {
   /** Stays above the scrolling content. */
   header?: ReactNode;
   scrollRef?: Ref<ScrollViewInstance>;
+  onScrollLayout?: () => void;
   children: ReactNode;
 }
 
-export function ScrollScreen({ header, scrollRef, children }: ScrollScreenProps): ReactElement {
+export function ScrollScreen({
+  header,
+  scrollRef,
+  onScrollLayout,
+  children,
+}: ScrollScreenProps): ReactElement {
   const contentStyle = useScrollContentStyle();
   return (
     <Screen isScrollable>
       {header}
       <ScrollView
         ref={scrollRef}
+        onLayout={onScrollLayout}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[contentStyle, styles.content]}
       >

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     margin: 3,
-    padding: SPACING.tight,
+    padding: SPACING.extraSmall,
     borderRadius: RADII.input - 3,
   },
 });

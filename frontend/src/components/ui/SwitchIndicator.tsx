@@ -17,7 +17,7 @@ export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
   const [offset] = useState(() => new Animated.Value(toValue));
 
   useEffect(() => {
-    Animated.timing(offset, { toValue, duration, useNativeDriver: false }).start();
+    Animated.timing(offset, { toValue, duration, useNativeDriver: true }).start();
     return () => offset.stopAnimation();
   }, [offset, toValue, duration]);
 
@@ -28,7 +28,10 @@ export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
   return (
     <Animated.View style={[styles.track, { backgroundColor }]}>
       <Animated.View
-        style={[styles.thumb, { marginLeft: offset, backgroundColor: palette.onPrimary }]}
+        style={[
+          styles.thumb,
+          { transform: [{ translateX: offset }], backgroundColor: palette.onPrimary },
+        ]}
       />
     </Animated.View>
   );

@@ -31,10 +31,10 @@ const en = {
   tabs: { Drive: 'Drive', Sections: 'Sections', Settings: 'Settings' },
   /** A direction that is not a compass point is shown as the database gives it. */
   formatDirection: (direction: string): string => EN_DIRECTIONS.get(direction) ?? direction,
-  describeSpeed: (speedKmh: number | null): string =>
+  formatSpokenSpeed: (speedKmh: number | null): string =>
     speedKmh === null ? 'not available' : `${speedKmh} kilometres per hour`,
-  describeDistance: (km: string): string => `${km} kilometres`,
-  describeDuration: (minutes: number, seconds: number): string =>
+  formatSpokenDistance: (km: string): string => `${km} kilometres`,
+  formatSpokenDuration: (minutes: number, seconds: number): string =>
     `${minutes} ${minutes === 1 ? 'minute' : 'minutes'} ${seconds} ${seconds === 1 ? 'second' : 'seconds'}`,
 };
 
@@ -56,10 +56,10 @@ const it: typeof en = {
   followSigns: 'Segui i cartelli',
   tabs: { Drive: 'Guida', Sections: 'Tratte', Settings: 'Impostazioni' },
   formatDirection: (direction) => IT_DIRECTIONS.get(direction) ?? direction,
-  describeSpeed: (speedKmh) =>
+  formatSpokenSpeed: (speedKmh) =>
     speedKmh === null ? 'non disponibile' : `${speedKmh} chilometri orari`,
-  describeDistance: (km) => `${km} chilometri`,
-  describeDuration: (minutes, seconds) =>
+  formatSpokenDistance: (km) => `${km} chilometri`,
+  formatSpokenDuration: (minutes, seconds) =>
     `${minutes} ${minutes === 1 ? 'minuto' : 'minuti'} e ${seconds} ${seconds === 1 ? 'secondo' : 'secondi'}`,
 };
 

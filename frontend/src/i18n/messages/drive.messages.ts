@@ -40,7 +40,8 @@ const en = {
   noSectionAheadDetail: 'Tratta starts measuring by itself at the next listed gantry.',
   sectionEnded: 'Section ended',
   formatResult: (averageKmh: number): string => `Average\u00a0${averageKmh}\u00a0km/h`,
-  formatEstimatedResult: (averageKmh: number): string => `Estimated average ${averageKmh} km/h`,
+  formatEstimatedResult: (averageKmh: number): string =>
+    `Estimated average\u00a0${averageKmh}\u00a0km/h`,
   joined: 'Joined mid-section',
   joinedDetail: 'No average: Tratta did not see you pass the start gantry.',
   abandoned: {
@@ -120,7 +121,7 @@ const it: typeof en = {
   noSectionAheadDetail: 'La misura parte da sola al prossimo portale in elenco.',
   sectionEnded: 'Fine tratta',
   formatResult: (averageKmh) => `Media\u00a0${averageKmh}\u00a0km/h`,
-  formatEstimatedResult: (averageKmh) => `Media stimata ${averageKmh} km/h`,
+  formatEstimatedResult: (averageKmh) => `Media stimata\u00a0${averageKmh}\u00a0km/h`,
   joined: 'Tratta già iniziata',
   joinedDetail: 'Nessuna media: manca il passaggio al portale d’inizio.',
   abandoned: {

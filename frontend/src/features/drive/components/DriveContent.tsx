@@ -10,7 +10,7 @@ import { SpeedGauge } from './SpeedGauge';
 import { StoppedPanel } from './StoppedPanel';
 
 export function DriveContent(): ReactElement {
-  const { isLandscape, gap } = useDriveLayout();
+  const { isLandscape, gap, detailsWidth } = useDriveLayout();
   const stopReason = useStopReason();
 
   if (stopReason) {
@@ -31,7 +31,7 @@ export function DriveContent(): ReactElement {
           <DriveNotices />
           <SpeedGauge />
         </View>
-        <View style={[styles.wideColumn, { gap }]}>
+        <View style={{ width: detailsWidth, gap }}>
           <DriveHeader />
           <DriveDetails />
         </View>
@@ -52,5 +52,4 @@ export function DriveContent(): ReactElement {
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   column: { flex: 1 },
-  wideColumn: { flex: 1.2, minWidth: 260 },
 });

@@ -20,16 +20,16 @@ function CurrentSection({ section }: { section: Section }): ReactElement {
   const { isCompact, textScale } = useDriveLayout();
   const { muted } = useRecord(section.id);
   const [voiceOn] = useSetting('voiceOn');
-  const isSilent = muted || !voiceOn;
+  const isVoiceMuted = muted || !voiceOn;
 
   return (
     <SectionSummary
       section={section}
-      caption={isCompact || isSilent ? undefined : formatSectionCaption(section, i18n)}
+      caption={isCompact || isVoiceMuted ? undefined : formatSectionCaption(section, i18n)}
       badgeSize={(isCompact ? 36 : 44) * textScale}
       titleVariant={isCompact ? 'strong' : 'row'}
     >
-      {isSilent && (
+      {isVoiceMuted && (
         <IconCaption
           icon="volume-mute"
           text={muted ? i18n.messages.common.muted : i18n.messages.drive.voiceOff}

@@ -15,13 +15,13 @@ export const GaugeControls = memo(function GaugeControls(): ReactElement {
   const { drive, monitoring } = useRuntime();
   const { gap, textScale } = useDriveLayout();
   const isRaining = useStore(drive, (state) => state.isRaining);
-  const side = MIN_TOUCH_SIZE * textScale;
+  const sideLength = MIN_TOUCH_SIZE * textScale;
   const buttonStyle = [
     styles.button,
     {
       top: gap,
-      width: side,
-      height: side,
+      width: sideLength,
+      height: sideLength,
       backgroundColor: palette.card,
       borderColor: palette.border,
     },

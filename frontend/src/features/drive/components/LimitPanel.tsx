@@ -42,7 +42,7 @@ export function LimitPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACING.tight },
+  panel: { gap: SPACING.extraSmall },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   content: { flex: 1 },
 });

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
     gap: SPACING.medium,
-    marginTop: SPACING.tight,
+    marginTop: SPACING.extraSmall,
   },
   name: { flexShrink: 1 },
 });

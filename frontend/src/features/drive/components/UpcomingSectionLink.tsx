@@ -7,7 +7,10 @@ import { NotePreview } from '@/features/records/components/NotePreview';
 import { useRecord } from '@/features/records/hooks/use-record';
 import { SectionSummary } from '@/features/sections/components/SectionSummary';
 import { useOpenSection } from '@/features/sections/hooks/use-open-section';
-import { describeSection, formatSectionCaption } from '@/features/sections/utils/section-text';
+import {
+  formatSectionAccessibilityLabel,
+  formatSectionCaption,
+} from '@/features/sections/utils/section-text';
 import { useI18n } from '@/i18n/use-i18n';
 import { usePalette } from '@/theme/theme.context';
 import { SPACING } from '@/theme/tokens';
@@ -31,7 +34,7 @@ export const UpcomingSectionLink = memo(function UpcomingSectionLink({
 
   return (
     <Touchable
-      label={describeSection(section, [
+      label={formatSectionAccessibilityLabel(section, [
         caption,
         record.favourite && i18n.messages.common.favourite,
         record.note,
@@ -55,5 +58,5 @@ export const UpcomingSectionLink = memo(function UpcomingSectionLink({
 });
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight },
+  link: { flexDirection: 'row', alignItems: 'center', gap: SPACING.extraSmall },
 });

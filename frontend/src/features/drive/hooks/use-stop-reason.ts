@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { useRuntime } from '@/runtime/runtime.context';
 import type { MonitoringStatus } from '../types/drive.types';
 
-/** `suspended` is not one: it ends by itself as soon as Drive is visible. */
+/** Excludes `suspended`, which ends as soon as Drive is visible. */
 export type StopReason = Exclude<MonitoringStatus, 'active' | 'suspended'>;
 
 /** Returns why monitoring waits for the driver, or `null` when it does not. */

@@ -18,6 +18,7 @@ export function DriveScreen(): ReactElement {
   return (
     <Screen>
       <View
+        testID="drive-content"
         onLayout={handleLayout}
         style={[
           styles.content,

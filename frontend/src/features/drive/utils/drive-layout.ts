@@ -8,6 +8,8 @@ const LANDSCAPE_REFERENCE_SIZE = { width: 690, height: 365 };
 const MIN_SCALE = 0.7;
 const MAX_SCALE = 1.6;
 const COMPACT_SCALE = 0.88;
+const DETAILS_WIDTH_RATIO = 0.52;
+const MIN_DETAILS_WIDTH = 260;
 
 export interface DriveLayout {
   isLandscape: boolean;
@@ -19,6 +21,8 @@ export interface DriveLayout {
   textScale: number;
   gap: number;
   cardPadding: number;
+  /** The width of the column beside the gauge in landscape. */
+  detailsWidth: number;
 }
 
 export function calculateDriveLayout({ width, height }: Size): DriveLayout {
@@ -36,5 +40,6 @@ export function calculateDriveLayout({ width, height }: Size): DriveLayout {
     textScale: Math.max(1, scale * 0.9),
     gap: Math.max(SPACING.small, 10 * scale),
     cardPadding: 15 * scale,
+    detailsWidth: Math.max(MIN_DETAILS_WIDTH, width * DETAILS_WIDTH_RATIO),
   };
 }

@@ -34,7 +34,7 @@ function getAverageLabel(snapshot: DriveSnapshot, messages: DriveMessages): stri
   return snapshot.gpsStatus === 'good' ? messages.average : messages.estimatedAverage;
 }
 
-function describeAverage(
+function createAverageStatusLine(
   { status, displayedKmh }: Average,
   limitKmh: number,
   messages: DriveMessages,
@@ -47,7 +47,10 @@ function describeAverage(
   return { statusIcon: STATUS_ICONS[status], statusText: texts[status] };
 }
 
-function describeState(state: DriveSnapshot['state'], messages: DriveMessages): StatusLine | null {
+function createStateStatusLine(
+  state: DriveSnapshot['state'],
+  messages: DriveMessages,
+): StatusLine | null {
   switch (state) {
     case 'approaching':
       return { statusIcon: 'flag', statusText: messages.approaching };
@@ -75,7 +78,7 @@ export function selectPrimaryReading(
     limitKmh: limit?.limitKmh ?? null,
     tone: average?.status ?? 'neutral',
     ...(average && limit
-      ? describeAverage(average, limit.limitKmh, messages)
-      : describeState(snapshot.state, messages)),
+      ? createAverageStatusLine(average, limit.limitKmh, messages)
+      : createStateStatusLine(snapshot.state, messages)),
   };
 }

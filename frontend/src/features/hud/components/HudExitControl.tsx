@@ -1,43 +1,48 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Easing, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useI18n } from '@/i18n/use-i18n';
 import { useCloseScreen } from '@/navigation/use-close-screen';
-import { HUD_COLORS } from '@/theme/palettes';
+import { HUD_COLORS, PALETTES } from '@/theme/palettes';
 import { RADII, SPACING } from '@/theme/tokens';
 
 const EXIT_PRESS_DURATION_MS = 2000;
 const HINT_DURATION_MS = 4000;
 
 function PressProgress(): ReactElement {
-  const [progress] = useState(() => new Animated.Value(0));
+  const [scaleX] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
-    const animation = Animated.timing(progress, {
+    Animated.timing(scaleX, {
       toValue: 1,
       duration: EXIT_PRESS_DURATION_MS,
-      easing: (time) => Easing.linear(time),
-      useNativeDriver: false,
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [progress]);
+      useNativeDriver: true,
+    }).start();
+    return () => scaleX.stopAnimation();
+  }, [scaleX]);
 
-  const width = progress.interpolate({ inputRange: [0, 1], outputRange: ['0%', '100%'] });
-  return <Animated.View style={[styles.progress, { width }]} />;
+  return (
+    <Animated.View
+      style={[StyleSheet.absoluteFill, styles.progress, { transform: [{ scaleX }] }]}
+    />
+  );
 }
 
-/** The whole screen is its button. Its hint is not mirrored, because whoever touches the phone looks at the phone. */
+/** The whole screen is its button. Its hint is not mirrored, because it is read on the phone itself. */
 export function HudExitControl(): ReactElement {
   const { hud } = useI18n().messages;
   const closeScreen = useCloseScreen();
   const [phase, setPhase] = useState<'hint' | 'pressing' | 'hidden'>('hint');
 
   useEffect(() => {
-    if (phase !== 'hint') return;
-    const timeout = setTimeout(() => setPhase('hidden'), HINT_DURATION_MS);
+    if (phase === 'hidden') return;
+    // `onLongPress` is cancelled when the finger moves 10 pt, which is likely in a moving car.
+    const timeout =
+      phase === 'pressing'
+        ? setTimeout(closeScreen, EXIT_PRESS_DURATION_MS)
+        : setTimeout(() => setPhase('hidden'), HINT_DURATION_MS);
     return () => clearTimeout(timeout);
-  }, [phase]);
+  }, [phase, closeScreen]);
 
   return (
     <>
@@ -57,10 +62,10 @@ export function HudExitControl(): ReactElement {
       <Pressable
         role="button"
         aria-label={hud.exit}
-        accessibilityActions={[{ name: 'activate' }, { name: 'escape' }]}
+        accessibilityActions={[{ name: 'activate', label: hud.exit }]}
         onAccessibilityAction={closeScreen}
-        delayLongPress={EXIT_PRESS_DURATION_MS}
-        onLongPress={closeScreen}
+        onAccessibilityTap={closeScreen}
+        onAccessibilityEscape={closeScreen}
         onPressIn={() => setPhase('pressing')}
         onPressOut={() => setPhase('hint')}
         style={[StyleSheet.absoluteFill, styles.button]}
@@ -73,17 +78,11 @@ const styles = StyleSheet.create({
   button: { zIndex: 1 },
   hint: {
     alignSelf: 'center',
-    marginTop: SPACING.tight,
+    marginTop: SPACING.extraSmall,
     overflow: 'hidden',
     borderRadius: RADII.pill,
     backgroundColor: HUD_COLORS.track,
   },
   hintText: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.small },
-  progress: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: 0,
-    backgroundColor: HUD_COLORS.progress,
-  },
+  progress: { transformOrigin: 'left', backgroundColor: PALETTES.night.primary },
 });

@@ -1,7 +1,7 @@
 import type { Size } from '@/hooks/use-measured-size';
 
 /** Sizes as multiples of the primary figure's font size. `width` and `height` hold all three figures. */
-const PORTRAIT_RATIOS = { width: 2.1, height: 3.5, secondary: 0.75, sign: 1, gap: 0.16 };
+const PORTRAIT_RATIOS = { width: 2.15, height: 3.5, secondary: 0.75, sign: 1, gap: 0.16 };
 const LANDSCAPE_RATIOS = { width: 3.25, height: 1.45, secondary: 0.5, sign: 0.68, gap: 0.05 };
 
 /** The primary font size at which labels have their normal size. */

@@ -5,6 +5,7 @@ import { AppMark } from '@/components/ui/AppMark';
 import { AppText } from '@/components/ui/AppText';
 import { FeatureList } from '@/components/ui/FeatureList';
 import { Screen } from '@/components/ui/Screen';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFrameLayout } from '@/hooks/use-frame-layout';
 import { useI18n } from '@/i18n/use-i18n';
 import { usePalette } from '@/theme/theme.context';
@@ -31,6 +32,8 @@ export function StepLayout({ step, illustration, title, children }: StepLayoutPr
   const { isShort, isLandscape, hasLargeText } = useFrameLayout();
   const hasColumns = isShort && isLandscape && !hasLargeText;
   const hasIllustration = useSafeAreaFrame().height >= MIN_ILLUSTRATED_HEIGHT && !hasLargeText;
+  const heading = title ?? messages.onboarding[step].title;
+  useAnnouncement(heading);
   const widthStyle = [styles.section, !hasColumns && styles.narrow];
 
   return (
@@ -61,8 +64,8 @@ export function StepLayout({ step, illustration, title, children }: StepLayoutPr
           <AppText variant="strong" color={palette.accent}>
             {messages.onboarding[step].label}
           </AppText>
-          <AppText role="heading" aria-live="polite" variant={isShort ? 'heading' : 'title'}>
-            {title ?? messages.onboarding[step].title}
+          <AppText role="heading" variant={isShort ? 'heading' : 'title'}>
+            {heading}
           </AppText>
         </View>
         <View style={hasColumns && styles.secondColumn}>
@@ -88,7 +91,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', paddingTop: SPACING.gutter },
   firstColumn: { flex: 2 },
   secondColumn: { flex: 3 },
-  introduction: { gap: SPACING.tight },
+  introduction: { gap: SPACING.extraSmall },
   illustration: { marginBottom: SPACING.gutter },
   footer: { gap: SPACING.small, paddingVertical: SPACING.medium },
 });

@@ -73,8 +73,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: SPACING.medium,
-    marginTop: SPACING.tight,
+    marginTop: SPACING.extraSmall,
     marginBottom: SPACING.medium,
   },
-  titles: { flex: 1, gap: SPACING.tight },
+  titles: { flex: 1, gap: SPACING.extraSmall },
 });

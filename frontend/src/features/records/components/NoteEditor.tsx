@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { AppTextInput } from '@/components/ui/AppTextInput';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFrameLayout } from '@/hooks/use-frame-layout';
@@ -41,11 +42,10 @@ export function NoteEditor({ section }: { section: SectionIdentity }): ReactElem
         </AppText>
         <NoteStatus note={note} />
       </View>
-      <TextInput
+      <AppTextInput
         multiline
-        aria-label={messages.records.note}
+        label={messages.records.note}
         placeholder={messages.records.notePlaceholder}
-        placeholderTextColor={palette.secondaryText}
         value={note}
         onChangeText={(text) =>
           void records.updateRecord(section, { note: limitNoteEdit(note, text) })
@@ -54,7 +54,6 @@ export function NoteEditor({ section }: { section: SectionIdentity }): ReactElem
         onBlur={() => setEditing(false)}
         style={[
           styles.input,
-          { color: palette.text },
           isEditing
             ? { height: isLandscape ? EDITING_HEIGHT.landscape : EDITING_HEIGHT.portrait }
             : styles.unfocused,
@@ -84,7 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  input: { padding: 0, fontSize: 16, lineHeight: 22, textAlignVertical: 'top' },
+  input: { lineHeight: 22, textAlignVertical: 'top' },
   unfocused: { minHeight: 66 },
   deleteButton: { alignSelf: 'flex-start', marginBottom: -SPACING.medium },
 });

@@ -13,20 +13,20 @@ const ICONS = {
 } as const;
 
 interface EmptyListProps {
-  cause: keyof typeof ICONS;
+  reason: keyof typeof ICONS;
   onShowAll: () => void;
 }
 
-export function EmptyList({ cause, onShowAll }: EmptyListProps): ReactElement {
+export function EmptyList({ reason, onShowAll }: EmptyListProps): ReactElement {
   const { sections } = useI18n().messages;
   return (
     <View style={styles.container}>
-      <IconTile icon={ICONS[cause]} />
+      <IconTile icon={ICONS[reason]} />
       <AppText role="heading" variant="subheading" isCentered style={styles.title}>
-        {sections.empty[cause].title}
+        {sections.empty[reason].title}
       </AppText>
       <AppText isSecondary isCentered style={styles.body}>
-        {sections.empty[cause].body}
+        {sections.empty[reason].body}
       </AppText>
       <Button variant="text" label={sections.showAll} onPress={onShowAll} />
     </View>

@@ -17,7 +17,7 @@ interface RouteDrawingProps {
 /** The section's path and gantries, over the other sections of its carriageway. */
 export function RouteDrawing({ section, projection, size }: RouteDrawingProps): ReactElement {
   const palette = usePalette();
-  const neighbours = useSections().filter(
+  const carriagewaySections = useSections().filter(
     ({ id, road, direction }) =>
       id !== section.id && road === section.road && direction === section.direction,
   );
@@ -39,7 +39,7 @@ export function RouteDrawing({ section, projection, size }: RouteDrawingProps): 
       </Defs>
       <Rect {...size} fill="url(#grid)" />
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-        {neighbours.map(({ id, path }) => (
+        {carriagewaySections.map(({ id, path }) => (
           <Polyline
             key={id}
             points={projectPath(path)}

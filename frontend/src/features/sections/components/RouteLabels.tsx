@@ -11,6 +11,7 @@ import type { Point, RouteProjection } from '../utils/route-projection';
 
 const LABEL_HEIGHT = 24;
 const LABEL_OFFSET = 15;
+const NORTH_ARROW_WIDTH = 30;
 
 interface GantryLabelProps {
   name: string;
@@ -66,10 +67,9 @@ export function RouteLabels({
         previewWidth={width}
       />
       <View style={styles.scale}>
-        <AppText
-          variant="unit"
-          isSecondary
-        >{`${formatter.formatKm(scaleBar.distanceM)} ${messages.common.km}`}</AppText>
+        <AppText variant="unit" isSecondary>
+          {formatter.formatDistance(scaleBar.distanceM)}
+        </AppText>
         <View style={[styles.scaleBar, { width: scaleBar.width, borderColor: secondaryText }]} />
       </View>
       <View style={styles.north}>
@@ -85,7 +85,12 @@ export function RouteLabels({
 }
 
 const styles = StyleSheet.create({
-  labelRow: { position: 'absolute', left: SPACING.small, right: 30, flexDirection: 'row' },
+  labelRow: {
+    position: 'absolute',
+    left: SPACING.small,
+    right: NORTH_ARROW_WIDTH,
+    flexDirection: 'row',
+  },
   label: {
     flexShrink: 1,
     height: LABEL_HEIGHT,

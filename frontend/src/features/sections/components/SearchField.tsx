@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { AppTextInput } from '@/components/ui/AppTextInput';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -23,11 +24,10 @@ export function SearchField({
   return (
     <Card style={[styles.field, isFocused && { borderColor: palette.accent }]}>
       <Icon name="search" color={palette.secondaryText} />
-      <TextInput
+      <AppTextInput
         role="searchbox"
-        aria-label={sections.search}
+        label={sections.search}
         placeholder={sections.search}
-        placeholderTextColor={palette.secondaryText}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -36,7 +36,7 @@ export function SearchField({
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[styles.input, { color: palette.text }]}
+        style={styles.input}
       />
       {query !== '' && (
         <IconButton
@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.medium,
     borderRadius: RADII.input,
   },
-  input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, padding: 0, fontSize: 16 },
+  input: { flexShrink: 1, width: '100%', minHeight: MIN_TOUCH_SIZE },
 });

@@ -15,7 +15,11 @@ import { useI18n } from '@/i18n/use-i18n';
 import { usePalette } from '@/theme/theme.context';
 import { RADII, SPACING } from '@/theme/tokens';
 import { useOpenSection } from '../hooks/use-open-section';
-import { describeSection, formatListingStatus, formatSectionCaption } from '../utils/section-text';
+import {
+  formatSectionAccessibilityLabel,
+  formatListingStatus,
+  formatSectionCaption,
+} from '../utils/section-text';
 import { SectionSummary } from './SectionSummary';
 
 interface SectionRowProps {
@@ -57,7 +61,7 @@ export const SectionRow = memo(function SectionRow({
       ]}
     >
       <Touchable
-        label={describeSection(identity, [
+        label={formatSectionAccessibilityLabel(identity, [
           caption,
           limitLabel,
           warning,

@@ -18,13 +18,14 @@ export function SectionDetailScreen({
 }: RootScreenProps<'SectionDetail'>): ReactElement {
   const { messages } = useI18n();
   const section = useSections().find(({ id }) => id === identity.id) ?? null;
-  const { scrollRef, handleTargetLayout } = useKeyboardScroll();
+  const { scrollRef, handleScrollLayout, handleTargetLayout } = useKeyboardScroll();
   const direction = messages.common.formatDirection(identity.direction);
 
   return (
     <ScrollScreen
       header={<BackHeader title={messages.sections.detailTitle} />}
       scrollRef={scrollRef}
+      onScrollLayout={handleScrollLayout}
     >
       <SectionSummary
         section={section ?? identity}

@@ -51,7 +51,7 @@ export function SectionsScreen(): ReactElement {
         <AppText role="heading" variant="title">
           {messages.common.tabs.Sections}
         </AppText>
-        <AppText aria-live="polite" variant="caption" isSecondary>
+        <AppText variant="caption" isSecondary>
           {messages.sections.formatCount(matchCount)}
         </AppText>
       </View>
@@ -77,7 +77,7 @@ export function SectionsScreen(): ReactElement {
         ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyList
-            cause={filter === 'all' || query.trim() !== '' ? 'search' : filter}
+            reason={filter === 'all' || query.trim() !== '' ? 'search' : filter}
             onShowAll={showAllSections}
           />
         }

@@ -11,11 +11,11 @@ export function formatSectionCaption(
   { direction, lengthM }: Section,
   { messages, formatter }: I18n,
 ): string {
-  return `${messages.common.formatDirection(direction)} · ${formatter.formatKm(lengthM)}\u00a0${messages.common.km}`;
+  return `${messages.common.formatDirection(direction)} · ${formatter.formatDistance(lengthM)}`;
 }
 
 /** Returns an accessibility label: the road, the title, and each of `details` that is present. */
-export function describeSection(
+export function formatSectionAccessibilityLabel(
   section: SectionIdentity,
   details: (string | false | null)[],
 ): string {

@@ -37,7 +37,7 @@ export function MarginRow(): ReactElement {
         />
         <AppText
           aria-label={figure.accessibilityLabel}
-          aria-live="polite"
+
           variant="row"
           isCentered
           style={styles.value}

@@ -36,6 +36,8 @@ export function PremiumAndRecordsGroup({
   const { settings, premium, records } = useI18n().messages;
   const navigation = useRootNavigation();
   const [isPremium] = useSetting('premium');
+  const isEmpty = useStore(useRuntime().records, (state) => state.records.size === 0);
+  const isDeletionShown = hasDeletedRecords && isEmpty;
 
   return (
     <ListGroup title={settings.premiumAndRecords}>
@@ -53,8 +55,8 @@ export function PremiumAndRecordsGroup({
       <ActionRow
         icon="trash"
         title={records.deleteAll}
-        body={hasDeletedRecords ? records.deleted : records.deleteAllDetail}
-        bodyTone={hasDeletedRecords ? 'green' : undefined}
+        body={isDeletionShown ? records.deleted : records.deleteAllDetail}
+        bodyTone={isDeletionShown ? 'green' : undefined}
         isDestructive
         onPress={() => navigation.navigate('DeleteRecords')}
       />

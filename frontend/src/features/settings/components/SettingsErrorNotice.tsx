@@ -10,12 +10,14 @@ export function SettingsErrorNotice(): ReactElement | null {
   const hasSaveFailed = useStore(settings, (state) => state.hasSaveFailed);
   if (!hasSaveFailed) return null;
 
+  // An update with no change stores every setting again.
+  const retrySave = (): void => void settings.updateSettings({});
   return (
     <Notice
       icon="alert-circle-outline"
       tone="red"
       {...messages.settings.saveFailed}
-      action={{ label: messages.common.retry, onPress: () => void settings.updateSettings({}) }}
+      action={{ label: messages.common.retry, onPress: retrySave }}
     />
   );
 }

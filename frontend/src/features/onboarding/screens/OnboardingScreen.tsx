@@ -14,7 +14,7 @@ const STEP_ICONS = {
 } as const;
 
 /** A permission step has one neutral button and no skip, as App Review requires. */
-export function FirstRunScreen({ step }: { step: OnboardingStep }): ReactElement {
+export function OnboardingScreen({ step }: { step: OnboardingStep }): ReactElement {
   const { messages } = useI18n();
   const { onboarding } = useRuntime();
   const isBusy = useStore(onboarding, (state) => state.isBusy);
