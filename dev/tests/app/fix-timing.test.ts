@@ -1,5 +1,5 @@
 import { launchOnboardedApp } from '../support/launch-app';
-import { DAY_MS, HOUR_MS } from '../support/time-units';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../support/time-units';
 
 const RUN_AT_120_KMH = { state: 'inSection', average: { displayedKmh: 120 } };
 
@@ -85,6 +85,18 @@ test('an old fix that is delivered again does not set the tick time back', () =>
   services.location.emitFixes([oldFix]);
   expect(measureExtrapolatedDistanceM()).toBeCloseTo(1000, -1);
 });
+
+test.each([-5 * MINUTE_MS, 5 * MINUTE_MS])(
+  'coarse fixes on a clock that is wrong by %i ms do not affect extrapolation',
+  (offsetMs) => {
+    vehicle.driveFor(90, 120);
+    for (let second = 0; second < 30; second += 1) {
+      const [fix] = vehicle.driveFor(1, 120, { hasGps: false });
+      services.location.emitFixes([{ ...shiftFixTime(fix, offsetMs), accuracyM: 800 }]);
+    }
+    expect(getSnapshot().remainingM).toBeCloseTo(7000, -1);
+  },
+);
 
 test('reversed batches with duplicates give the true average', () => {
   for (let batchIndex = 0; batchIndex < 20; batchIndex += 1) {

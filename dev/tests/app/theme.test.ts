@@ -65,3 +65,10 @@ describe('shortly before sunset', () => {
     expect(getMode(app)).toBe('day');
   });
 });
+
+test('an invalid first position does not change the theme', async () => {
+  const app = await launchOnboardedApp({ wallTimeMs: Date.parse('2027-06-21T22:00Z') });
+  app.services.location.emitFixes([{ ...app.vehicle.createFix(100), lat: 0, lon: 540 }]);
+  app.vehicle.driveFor(1, 100);
+  expect(getMode(app)).toBe('night');
+});

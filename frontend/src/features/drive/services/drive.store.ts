@@ -7,6 +7,7 @@ import { createStopwatch } from '@/state/stopwatch';
 import type { DriveState, DriveStore, MonitoringStatus } from '../types/drive.types';
 import { createEngineSession } from './engine-session';
 import { isBlockedByAccess } from './monitoring-status';
+import { isUsableFix } from './usable-fix';
 
 /** A shorter suspension is a GPS gap, so a switch to another app keeps the run and the rain limit. */
 const MAX_SUSPENSION_MS = 15 * 60 * 1000;
@@ -50,9 +51,11 @@ export function createDriveStore(
   }
 
   function processFixes(fixes: Fix[]): void {
-    const lastFix = fixes.at(-1);
+    // A coarse network fix carries the phone's time, and an invalid one would move the sunset.
+    const usableFixes = fixes.filter(isUsableFix);
+    const lastFix = usableFixes.at(-1);
     if (lastFix) position = { lat: lastFix.lat, lon: lastFix.lon };
-    publishState(session.processFixes(fixes));
+    publishState(session.processFixes(usableFixes));
   }
 
   function processTick(): void {
@@ -63,7 +66,7 @@ export function createDriveStore(
     const hasExpired = isSuspended && suspensionStopwatch.getElapsedMs() >= MAX_SUSPENSION_MS;
     if (hasExpired) isRaining = false;
     if (hasExpired || !isSuspended) session = createEngineSession(clock, getContext);
-    processTick();
+    publishState(session.resumeSession());
   }
 
   function stopDrive(status: InactiveStatus): void {

@@ -14,14 +14,20 @@ import { createReceiverClock } from './receiver-clock';
 
 /** A first fix that no other follows within this time can be a cached one, and is discarded. */
 const SECOND_FIX_TIMEOUT_MS = 10_000;
-/** A fix this much older than the newest of its batch arrived too late for an announcement. */
-const MAX_BATCH_DELAY_MS = 15_000;
+/** A fix that is older than this on arrival is too late for an announcement. */
+const MAX_FIX_AGE_MS = 15_000;
 
 interface EngineSession {
   processFixes: (fixes: Fix[]) => RunEvent[];
   processTick: () => RunEvent[];
+  /** The first tick after a suspension. */
+  resumeSession: () => RunEvent[];
   interruptRun: (reason: 'paused' | 'permissionLost') => RunEvent[];
   getSnapshot: () => DriveSnapshot;
+}
+
+function markEventsStale(events: RunEvent[]): RunEvent[] {
+  return events.map((event) => ({ ...event, isStale: true }));
 }
 
 /** Holds the engine's state for one period of monitoring, and gives it receiver time only. */
@@ -45,15 +51,15 @@ export function createEngineSession(
     if (!newestFix) return [];
     fixStopwatch.restart();
     receiverClock.recordFixTime(newestFix.timeMs);
+    const trustedTimeMs = receiverClock.getTimeMs();
     // Until the receiver's time is trusted, an earlier or late fix can be a cached one.
-    const isTimeTrusted = receiverClock.getTimeMs() !== null;
-    if (!isTimeTrusted) engineState = INITIAL_ENGINE_STATE;
+    if (trustedTimeMs === null) engineState = INITIAL_ENGINE_STATE;
 
     return sortedFixes.flatMap((fix) => {
-      const isLate = newestFix.timeMs - fix.timeMs > MAX_BATCH_DELAY_MS;
-      if (isLate && !isTimeTrusted) return [];
+      const isLate = (trustedTimeMs ?? newestFix.timeMs) - fix.timeMs > MAX_FIX_AGE_MS;
+      if (isLate && trustedTimeMs === null) return [];
       const events = dispatchInput({ type: 'fix', fix });
-      return isLate ? events.map((event) => ({ ...event, isStale: true })) : events;
+      return isLate ? markEventsStale(events) : events;
     });
   }
 
@@ -68,6 +74,8 @@ export function createEngineSession(
   return {
     processFixes,
     processTick,
+    // The next fix can disprove a crossing that is extrapolated across the suspension.
+    resumeSession: () => markEventsStale(processTick()),
     interruptRun: (reason) => dispatchInput({ type: 'interrupt', reason }),
     getSnapshot: () => selectSnapshot(engineState, getContext()),
   };

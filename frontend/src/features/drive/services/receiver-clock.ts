@@ -5,8 +5,8 @@ const MAX_DELIVERY_JITTER_MS = 10_000;
 
 interface ClockSample {
   fixTimeMs: number;
-  /** `fixTimeMs` minus the monotonic time of its arrival. */
-  offsetMs: number;
+  /** The monotonic time at which the fix was delivered. */
+  arrivalTimeMs: number;
 }
 
 interface ReceiverClock {
@@ -24,18 +24,28 @@ export function createReceiverClock(clock: ClockService): ReceiverClock {
   let previousSample: ClockSample | null = null;
   let trustedSample: ClockSample | null = null;
 
-  function recordFixTime(fixTimeMs: number): void {
-    const sample = { fixTimeMs, offsetMs: fixTimeMs - clock.getMonotonicTimeMs() };
+  function getTimeMs(): number | null {
+    if (!trustedSample) return null;
+    return trustedSample.fixTimeMs + (clock.getMonotonicTimeMs() - trustedSample.arrivalTimeMs);
+  }
+
+  function shouldTrustSample({ fixTimeMs, arrivalTimeMs }: ClockSample): boolean {
+    if (!previousSample) return false;
+    const fixIntervalMs = fixTimeMs - previousSample.fixTimeMs;
+    const arrivalIntervalMs = arrivalTimeMs - previousSample.arrivalTimeMs;
     const isContinuous =
-      previousSample !== null &&
-      fixTimeMs > previousSample.fixTimeMs &&
-      Math.abs(sample.offsetMs - previousSample.offsetMs) <= MAX_DELIVERY_JITTER_MS;
-    if (isContinuous) trustedSample = sample;
+      fixIntervalMs > 0 && Math.abs(fixIntervalMs - arrivalIntervalMs) <= MAX_DELIVERY_JITTER_MS;
+    // Queued fixes arrive much faster than they were taken, and must not set the estimate back.
+    const isBacklog =
+      arrivalIntervalMs < fixIntervalMs / 2 && fixTimeMs < (getTimeMs() ?? fixTimeMs);
+    return isContinuous && !isBacklog;
+  }
+
+  function recordFixTime(fixTimeMs: number): void {
+    const sample = { fixTimeMs, arrivalTimeMs: clock.getMonotonicTimeMs() };
+    if (shouldTrustSample(sample)) trustedSample = sample;
     previousSample = sample;
   }
 
-  return {
-    recordFixTime,
-    getTimeMs: () => trustedSample && trustedSample.offsetMs + clock.getMonotonicTimeMs(),
-  };
+  return { recordFixTime, getTimeMs };
 }
