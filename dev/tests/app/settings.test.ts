@@ -1,6 +1,11 @@
 import { createBackingStore } from '../../fakes/backing-store';
 import { createFakeServices } from '../../fakes/create-fake-services';
-import { launchApp, launchAppWithServices, relaunchApp } from '../support/launch-app';
+import {
+  launchApp,
+  launchAppWithServices,
+  relaunchApp,
+  setForeground,
+} from '../support/launch-app';
 
 const DEFAULT_PREFERENCES = {
   voiceOn: true,
@@ -67,13 +72,40 @@ test('the next save includes a change that could not be stored', async () => {
   expect((await relaunchApp(app)).runtime.settings.getState().marginKmh).toBe(8);
 });
 
-test('a read error at launch does not replace the stored settings with defaults', async () => {
-  const backingStore = createBackingStoreWithSettings('{"formatVersion":1,"marginKmh":9}');
-  const services = createFakeServices({ backingStore });
-  services.keyValues.state.setState({ shouldFailReads: true });
-  const app = await launchAppWithServices(services);
-  services.keyValues.state.setState({ shouldFailReads: false });
-  await app.runtime.settings.updateSettings({ voiceOn: false });
-  const { runtime } = await relaunchApp(app);
-  expect(runtime.settings.getState()).toMatchObject({ marginKmh: 9, voiceOn: false });
+test('a change that could not be stored is saved on return to the foreground', async () => {
+  const app = await launchApp();
+  app.services.keyValues.state.setState({ isDiskFull: true });
+  await app.runtime.settings.updateSettings({ marginKmh: 8 });
+  app.services.keyValues.state.setState({ isDiskFull: false });
+  await setForeground(app, true);
+  expect((await relaunchApp(app)).runtime.settings.getState().marginKmh).toBe(8);
+});
+
+describe('after a read error at launch', () => {
+  let app;
+
+  beforeEach(async () => {
+    const backingStore = createBackingStoreWithSettings('{"formatVersion":1,"marginKmh":9}');
+    const services = createFakeServices({ backingStore });
+    services.keyValues.state.setState({ shouldFailReads: true });
+    app = await launchAppWithServices(services);
+    services.keyValues.state.setState({ shouldFailReads: false });
+  });
+
+  test('a save does not replace the stored settings with defaults', async () => {
+    await app.runtime.settings.updateSettings({ voiceOn: false });
+    const { runtime } = await relaunchApp(app);
+    expect(runtime.settings.getState()).toMatchObject({ marginKmh: 9, voiceOn: false });
+  });
+
+  test('the stored settings load on return to the foreground', async () => {
+    await setForeground(app, true);
+    expect(app.runtime.settings.getState().marginKmh).toBe(9);
+  });
+
+  test('a save that fails still loads the stored settings', async () => {
+    app.services.keyValues.state.setState({ isDiskFull: true });
+    await app.runtime.settings.updateSettings({ voiceOn: false });
+    expect(app.runtime.settings.getState().marginKmh).toBe(9);
+  });
 });

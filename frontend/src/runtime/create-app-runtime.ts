@@ -19,7 +19,7 @@ import type { AppRuntime } from './app-runtime';
 /** Loads stored data and starts the app. Never rejects, and does not wait for the network. */
 export async function createAppRuntime(services: AppServices): Promise<AppRuntime> {
   const [settings, database, records, locationAccess] = await Promise.all([
-    createSettingsStore(services.keyValues),
+    createSettingsStore(services),
     createDatabaseStore(services),
     createRecordsStore(services),
     createLocationAccessStore(services),

@@ -1,31 +1,43 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import type { KeyValueStorage } from '@/services/app-services';
+import type { AppServices } from '@/services/app-services';
 import type { Settings, SettingsState, SettingsStore } from '../types/settings.types';
 import { DEFAULT_SETTINGS, readSettings, writeSettings } from './settings.storage';
 
-export async function createSettingsStore(keyValues: KeyValueStorage): Promise<SettingsStore> {
-  const initialSettings = await readSettings(keyValues).catch(() => DEFAULT_SETTINGS);
-  const store = createStore<SettingsState>(() => ({ ...initialSettings, hasSaveFailed: false }));
-  const saveMutex = new Mutex();
-  const changesSinceLaunch: Partial<Settings> = {};
+export async function createSettingsStore({
+  keyValues,
+  lifecycle,
+}: AppServices): Promise<SettingsStore> {
+  const store = createStore<SettingsState>(() => ({ ...DEFAULT_SETTINGS, hasSaveFailed: false }));
+  const storageMutex = new Mutex();
+  let changesSinceLaunch: Partial<Settings> | null = null;
+  let shouldRetry = false;
 
-  async function saveSettings(): Promise<void> {
-    try {
-      // If the read at launch failed, the state holds defaults that must not replace stored values.
-      const storedSettings = await readSettings(keyValues);
-      await writeSettings(keyValues, { ...storedSettings, ...changesSinceLaunch });
-      store.setState({ ...storedSettings, ...changesSinceLaunch, hasSaveFailed: false });
-    } catch {
-      store.setState({ hasSaveFailed: true });
-    }
+  /** Reads before it writes: after a failed read the state holds defaults, which must not be stored. */
+  function synchronizeStorage(): Promise<void> {
+    return storageMutex.runExclusive(async () => {
+      try {
+        const storedSettings = await readSettings(keyValues);
+        const settings = { ...storedSettings, ...changesSinceLaunch };
+        store.setState(settings);
+        if (changesSinceLaunch) await writeSettings(keyValues, settings);
+        shouldRetry = false;
+      } catch {
+        shouldRetry = true;
+      }
+      store.setState({ hasSaveFailed: shouldRetry && changesSinceLaunch !== null });
+    });
   }
 
   function updateSettings(changes: Partial<Settings>): Promise<void> {
-    Object.assign(changesSinceLaunch, changes);
+    changesSinceLaunch = { ...changesSinceLaunch, ...changes };
     store.setState(changes);
-    return saveMutex.runExclusive(saveSettings);
+    return synchronizeStorage();
   }
 
+  await synchronizeStorage();
+  lifecycle.subscribeToForeground(() => {
+    if (shouldRetry) void synchronizeStorage();
+  });
   return { ...store, updateSettings };
 }
