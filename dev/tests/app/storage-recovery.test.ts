@@ -131,3 +131,31 @@ describe('with stored data', () => {
     expect(getNotes(await relaunchApp(app))).toEqual(['stored note\nnew note']);
   });
 });
+
+describe('a valid copy beside an unreadable one', () => {
+  let app;
+
+  beforeEach(async () => {
+    const firstApp = await launchOnboardedApp();
+    await firstApp.runtime.records.updateRecord(FIRST_SECTION, { note: 'stored note' });
+    const services = createFakeServices({ backingStore: firstApp.services.backingStore });
+    jest
+      .spyOn(services.files, 'readFile')
+      .mockImplementation((fileName) =>
+        fileName === 'records.a.json'
+          ? Promise.reject(new Error('EIO'))
+          : firstApp.services.files.readFile(fileName),
+      );
+    app = await launchAppWithServices(services);
+  });
+
+  test('is shown', () => {
+    expect(getNotes(app)).toEqual(['stored note']);
+  });
+
+  test('is not merged a second time once both are readable', async () => {
+    app.services.files.readFile.mockRestore();
+    await app.runtime.records.updateRecord(FIRST_SECTION, { note: 'edited note' });
+    expect(getNotes(await relaunchApp(app))).toEqual(['edited note']);
+  });
+});

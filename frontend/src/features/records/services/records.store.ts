@@ -19,18 +19,22 @@ export async function createRecordsStore(services: AppServices): Promise<Records
     isSaving: false,
     storageError: null,
   }));
-  /** Nothing is written until the stored records are in memory. */
-  let isLoaded = false;
+  let hasMergedStoredRecords = false;
+  /** False while a file can hold records that were not loaded. */
+  let isWritable = false;
   let hasUnsavedChanges = false;
 
   async function loadRecords(): Promise<void> {
     const { data, error, hasOutdatedCopy } = await storage.loadDocument();
-    if (error) return store.setState({ storageError: error });
-    isLoaded = true;
+    isWritable = error === null;
     // An outdated copy can still hold a deleted note.
     hasUnsavedChanges ||= hasOutdatedCopy;
-    const records = mergeRecords(data ?? [], store.getState().records);
-    store.setState({ records, storageError: null });
+    // One valid copy holds every finished save, so it is shown also while the other is unreadable.
+    if (data && !hasMergedStoredRecords) {
+      hasMergedStoredRecords = true;
+      store.setState(({ records }) => ({ records: mergeRecords(data, records) }));
+    }
+    store.setState({ storageError: error });
   }
 
   async function saveRecords(): Promise<void> {
@@ -48,8 +52,8 @@ export async function createRecordsStore(services: AppServices): Promise<Records
   async function synchronizeStorage(): Promise<void> {
     store.setState({ isSaving: true });
     await storageMutex.runExclusive(async () => {
-      if (!isLoaded) await loadRecords();
-      if (isLoaded && hasUnsavedChanges) await saveRecords();
+      if (!isWritable) await loadRecords();
+      if (isWritable && hasUnsavedChanges) await saveRecords();
     });
     store.setState({ isSaving: storageMutex.isLocked() });
   }
@@ -66,7 +70,7 @@ export async function createRecordsStore(services: AppServices): Promise<Records
 
   async function deleteRecords(): Promise<void> {
     await storage.deleteDocument();
-    isLoaded = true;
+    isWritable = true;
     hasUnsavedChanges = false;
     store.setState({ records: new Map(), storageError: null });
   }
