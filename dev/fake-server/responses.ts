@@ -64,6 +64,10 @@ export const RESPONSE_HANDLERS = {
     const [firstSection, ...otherSections] = exchange.payload.sections;
     sendPayload(exchange, { sections: [{ ...firstSection, limitKmh: '130' }, ...otherSections] });
   },
+  duplicateIds: (exchange) => {
+    const { sections } = exchange.payload;
+    sendPayload(exchange, { sections: [...sections, ...sections] });
+  },
   /** Valid except for its size. */
   oversizedBody: (exchange) =>
     sendPayload(exchange, { padding: ' '.repeat(OVERSIZED_PADDING_BYTES) }),

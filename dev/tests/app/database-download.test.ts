@@ -10,6 +10,7 @@ const INVALID_RESPONSE_MODES = [
   'truncatedBody',
   'emptyList',
   'invalidSection',
+  'duplicateIds',
   'oversizedBody',
 ];
 const NEW_PAYLOAD = { version: 2, sections: [FIRST_SECTION] };

@@ -18,7 +18,13 @@ function parsePayload(body: ArrayBuffer): SectionsPayload {
   if (body.byteLength > MAX_BODY_BYTES) {
     throw new Error(`body must be at most ${MAX_BODY_BYTES} bytes, received ${body.byteLength}`);
   }
-  return sectionsPayloadSchema.parse(JSON.parse(new TextDecoder().decode(body)));
+  const payload = sectionsPayloadSchema.parse(JSON.parse(new TextDecoder().decode(body)));
+  // Records, list rows and the engine's event log are all keyed by id.
+  const idCount = new Set(payload.sections.map(({ id }) => id)).size;
+  if (idCount < payload.sections.length) {
+    throw new Error(`sections must have ${payload.sections.length} ids, received ${idCount}`);
+  }
+  return payload;
 }
 
 /** Sends `GET /sections`. Rejects on a network error, the deadline, or an invalid response. */
