@@ -29,6 +29,14 @@ test('an unavailable store gives no price', async () => {
   expect(premium.getState().price).toEqual({ status: 'unavailable' });
 });
 
+test('a slow price request that fails keeps the price of a later one', async () => {
+  jest
+    .spyOn(billing, 'getPrice')
+    .mockImplementationOnce(() => flushPromises().then(() => Promise.reject(new Error('Timeout'))));
+  await Promise.all([premium.loadPrice(), premium.loadPrice()]);
+  expect(premium.getState().price.status).toBe('loaded');
+});
+
 test.each([
   ['purchased', { transaction: 'purchased', isPremium: true }],
   ['pending', { transaction: 'pending', isPremium: false }],

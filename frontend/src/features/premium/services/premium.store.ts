@@ -27,6 +27,8 @@ export function createPremiumStore(
     try {
       store.setState({ price: { status: 'loaded', price: await billing.getPrice() } });
     } catch {
+      // A request from a sheet that was closed can fail after a later one has succeeded.
+      if (store.getState().price.status === 'loaded') return;
       store.setState({ price: { status: 'unavailable' } });
     }
   }
