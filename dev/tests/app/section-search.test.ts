@@ -15,6 +15,7 @@ test.each([
   ['forli', 'Forlì'],
   ['FORLÌ', 'Forlì'],
   ['lodi a1', 'Lodi'],
+  ['milano', 'Milano'],
   ['santa maria', 'Santa Maria'],
   ['maria, santa', 'Santa Maria'],
   ['nocera pagani', 'Nocera-Pagani'],
@@ -32,6 +33,8 @@ test.each([
   ['a 14', 'A14'],
   ['A-14', 'A14'],
   [' t1 ', 'T1'],
+  ['tangenziale napoli', 'A56'],
+  ['traforo', 'T1'],
 ])('"%s" lists the %s and no other road', (query, expectedRoad) => {
   expect(searchSections(query)).toEqual(REAL_SECTIONS.filter(({ road }) => road === expectedRoad));
 });
@@ -48,10 +51,16 @@ test.each(['sant elpidio', 'santelpidio', 'sant’elpidio'])(
   },
 );
 
+test.each(['a1 sud', 'southbound A1'])('"%s" lists one direction of the road', (query) => {
+  expect(searchSections(query)).toEqual(
+    REAL_SECTIONS.filter(({ road, direction }) => road === 'A1' && direction === 'south'),
+  );
+});
+
 test('roads are grouped in numeric order', () => {
   const sections = ['T1', 'A10', 'A2', 'A10'].map((road, index) =>
     createTestSection(index, 5000, { road }),
   );
   const groups = groupEntriesByRoad(createSearchEntries(sections, new Map()));
-  expect(groups.map(({ key }) => key)).toEqual(['A2', 'A10', 'T1']);
+  expect(groups.map(({ road }) => road)).toEqual(['A2', 'A10', 'T1']);
 });

@@ -2,7 +2,6 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View, type SectionListRenderItemInfo } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { GroupTitle } from '@/components/ui/ListGroup';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { RecordsErrorNotice } from '@/features/records/components/RecordsErrorNotice';
@@ -10,6 +9,7 @@ import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import { useI18n } from '@/i18n/use-i18n';
 import { SPACING } from '@/theme/tokens';
 import { EmptyList } from '../components/EmptyList';
+import { RoadGroupHeader } from '../components/RoadGroupHeader';
 import { SearchField } from '../components/SearchField';
 import { SectionRow } from '../components/SectionRow';
 import { useSectionSearch } from '../hooks/use-section-search';
@@ -73,7 +73,7 @@ export function SectionsScreen(): ReactElement {
         sections={groups}
         keyExtractor={(entry) => entry.identity.id}
         renderItem={renderRow}
-        renderSectionHeader={({ section: group }) => <GroupTitle title={group.key} />}
+        renderSectionHeader={({ section: group }) => <RoadGroupHeader group={group} />}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyList

@@ -1,8 +1,10 @@
 import type { SearchEntry } from './section-search';
 
+/** One direction of one road. */
 export interface RoadGroup {
-  /** The road code. */
   key: string;
+  road: string;
+  direction: string;
   data: SearchEntry[];
 }
 
@@ -12,10 +14,13 @@ const roadCollator = new Intl.Collator('en', { numeric: true });
 export function groupEntriesByRoad(entries: readonly SearchEntry[]): RoadGroup[] {
   const groups = new Map<string, RoadGroup>();
   for (const entry of entries) {
-    const { road } = entry.identity;
-    const group = groups.get(road) ?? { key: road, data: [] };
-    group.data.push(entry);
-    groups.set(road, group);
+    const { road, direction } = entry.identity;
+    const key = `${road} ${direction}`;
+    const group = groups.get(key);
+    if (group) group.data.push(entry);
+    else groups.set(key, { key, road, direction, data: [entry] });
   }
-  return [...groups.values()].sort((first, second) => roadCollator.compare(first.key, second.key));
+  return [...groups.values()].sort((first, second) =>
+    roadCollator.compare(first.road, second.road),
+  );
 }

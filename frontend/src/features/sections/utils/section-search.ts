@@ -1,5 +1,6 @@
 import type { Section } from '@tratta/core';
 import type { SectionIdentity, UserSectionRecord } from '@/features/records/types/records.types';
+import { getSearchTexts, normalizeText, type SearchTexts } from './search-texts';
 
 export type SectionFilter = 'all' | 'favourites' | 'muted';
 
@@ -8,34 +9,10 @@ export interface SearchEntry {
   /** `null` for a record whose section is no longer listed. */
   section: Section | null;
   record: UserSectionRecord | undefined;
-  /** The normalised road code and names, with a space before and after each word. */
-  searchText: string;
+  texts: SearchTexts;
 }
 
 const ROAD_CODE_PATTERN = /^[a-z]{1,2}\d+$/;
-
-/** Entries are rebuilt on every record edit, and normalising is most of their cost. */
-const searchTextCache = new WeakMap<SectionIdentity, string>();
-
-function removeAccents(text: string): string {
-  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
-}
-
-function splitWords(text: string): string[] {
-  return removeAccents(text.toLowerCase()).match(/[\p{L}\d]+/gu) ?? [];
-}
-
-function getSearchText(identity: SectionIdentity): string {
-  let searchText = searchTextCache.get(identity);
-  if (searchText === undefined) {
-    const names = `${identity.startName} ${identity.endName}`;
-    // "Sant'Elpidio" is found both as "sant elpidio" and as "santelpidio".
-    const words = splitWords(`${identity.road} ${names} ${names.replace(/['’.-]/g, '')}`);
-    searchText = ` ${words.join(' ')} `;
-    searchTextCache.set(identity, searchText);
-  }
-  return searchText;
-}
 
 /** Returns the sections in database order, followed by the delisted records. */
 export function createSearchEntries(
@@ -46,30 +23,38 @@ export function createSearchEntries(
     identity: section,
     section,
     record: records.get(section.id),
-    searchText: getSearchText(section),
+    texts: getSearchTexts(section),
   }));
 
   const listedIds = new Set(sections.map(({ id }) => id));
   for (const [id, record] of records) {
     if (listedIds.has(id)) continue;
     const identity = { ...record, id };
-    entries.push({ identity, section: null, record, searchText: getSearchText(identity) });
+    entries.push({ identity, section: null, record, texts: getSearchTexts(identity) });
   }
   return entries;
 }
 
-function createQueryMatcher(query: string): (searchText: string) => boolean {
+/** Tries the most specific reading of `query` first, so that "milano" does not list the whole A1. */
+function findMatches(entries: readonly SearchEntry[], query: string): SearchEntry[] {
   // "a 14" and "A-14" are the road code "a14".
-  const text = splitWords(query)
-    .join(' ')
-    .replace(/\b([a-z]{1,2}) (\d+)\b/g, '$1$2');
-
-  // A road code alone lists that road, and not other roads' junctions with it.
-  if (ROAD_CODE_PATTERN.test(text)) return (searchText) => searchText.startsWith(` ${text} `);
-
+  const words = normalizeText(query)
+    .replace(/\b([a-z]{1,2}) (\d+)\b/g, '$1$2')
+    .split(' ');
   // A road code matches a whole word, so that "a1" does not match "a14".
-  const terms = text.split(' ').map((word) => (ROAD_CODE_PATTERN.test(word) ? ` ${word} ` : word));
-  return (searchText) => terms.every((term) => searchText.includes(term));
+  const terms = words.map((word) => (ROAD_CODE_PATTERN.test(word) ? ` ${word} ` : word));
+  const hasRoadCode = words.some((word) => ROAD_CODE_PATTERN.test(word));
+  const fields: (keyof SearchTexts)[] = hasRoadCode
+    ? ['carriageway', 'names', 'all']
+    : ['names', 'all'];
+
+  for (const field of fields) {
+    const matches = entries.filter(({ texts }) =>
+      terms.every((term) => texts[field].includes(term)),
+    );
+    if (matches.length > 0) return matches;
+  }
+  return [];
 }
 
 function matchesFilter({ record }: SearchEntry, filter: SectionFilter): boolean {
@@ -89,6 +74,5 @@ export function searchEntries(
   query: string,
   filter: SectionFilter,
 ): SearchEntry[] {
-  const matchesQuery = createQueryMatcher(query);
-  return entries.filter((entry) => matchesFilter(entry, filter) && matchesQuery(entry.searchText));
+  return findMatches(entries, query).filter((entry) => matchesFilter(entry, filter));
 }

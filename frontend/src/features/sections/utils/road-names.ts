@@ -1,0 +1,20 @@
+/** The names by which drivers know each road. A road that is missing here shows its code only. */
+export const ROAD_NAMES = new Map([
+  ['A1', 'Milano–Napoli'],
+  ['A2', 'Salerno–Reggio Calabria'],
+  ['A4', 'Torino–Venezia–Trieste'],
+  ['A7', 'Milano–Genova'],
+  ['A8', 'Milano–Varese'],
+  ['A9', 'Lainate–Como–Chiasso'],
+  ['A10', 'Genova–Ventimiglia'],
+  ['A11', 'Firenze–Mare'],
+  ['A13', 'Bologna–Padova'],
+  ['A14', 'Bologna–Taranto'],
+  ['A16', 'Napoli–Canosa'],
+  ['A23', 'Palmanova–Tarvisio'],
+  ['A26', 'Genova–Gravellona Toce'],
+  ['A27', 'Venezia–Belluno'],
+  ['A30', 'Caserta–Salerno'],
+  ['A56', 'Tangenziale di Napoli'],
+  ['T1', 'Traforo del Monte Bianco'],
+]);
