@@ -43,6 +43,9 @@ module.exports = {
     createPhoneProject('ios'),
     createPhoneProject('android'),
     createNodeProject('build', ['<rootDir>/frontend/tests/build/**/*.test.ts']),
-    createNodeProject('browser', ['<rootDir>/dev/tests/browser/**/*.test.ts']),
+    {
+      ...createNodeProject('browser', ['<rootDir>/dev/tests/browser/**/*.test.ts']),
+      globalSetup: '<rootDir>/dev/browser/require-chromium.ts',
+    },
   ],
 };
