@@ -18,6 +18,20 @@ const LAST_SECTION_ID = 'a1-south-727950';
 /** Santa Maria Capua Vetere → Caserta Nord follows it, so two long names are shown together. */
 const LONG_NAME_SECTION_ID = 'a1-south-717450';
 
+/** San Stino di Livenza → San Donà di Piave: the longest title, with unverified gantries. */
+const UNVERIFIED_SECTION_ID = 'a4-venezia-trieste-west-440876';
+
+/** Every optional line of Drive at once. */
+const ALL_DETAILS_STEPS = [
+  updateRecord(
+    { favourite: true, muted: true, note: 'Cantiere terza corsia' },
+    UNVERIFIED_SECTION_ID,
+  ),
+  runInSession(({ runtime }) => runtime.settings.updateSettings({ isNewDriver: true })),
+  setLocationAccess({ permission: 'whileInUse' }),
+  startDrive({ leadInM: 1500, speedKmh: 104 }, UNVERIFIED_SECTION_ID),
+];
+
 const APPROACH_STEPS = [startDrive({ leadInM: 1500 }), advanceTime(10)];
 
 export const DRIVE_STATES = defineStates(
@@ -146,6 +160,23 @@ export const DRIVE_STATES = defineStates(
       name: 'paused',
       steps: [...DRIVE_SITUATIONS.idle, pressControl(({ drive }) => drive.pause)],
       expectedText: ({ drive }) => drive.paused,
+    },
+    {
+      name: 'pause-confirmation',
+      steps: [...DRIVE_SITUATIONS.green, pressControl(({ drive }) => drive.pause)],
+      expectedText: ({ drive }) => drive.pausePrompt.title,
+    },
+    {
+      name: 'all-details-approaching',
+      steps: [...ALL_DETAILS_STEPS, advanceTime(10)],
+      expectedText: ({ common }) => common.positionUnverified,
+      variants: ALL_VARIANTS,
+    },
+    {
+      name: 'all-details-in-section',
+      steps: [...ALL_DETAILS_STEPS, driveToFraction(0.3)],
+      expectedText: ({ common }) => common.positionUnverified,
+      variants: ALL_VARIANTS,
     },
     {
       name: 'location-off',

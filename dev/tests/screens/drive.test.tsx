@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { PALETTES } from '@/theme/palettes';
 import { launchOnboardedApp, relaunchApp, setForeground } from '../support/launch-app';
 import { createTestSection, FIRST_SECTION } from '../support/test-sections';
 import { pressControl, renderApp, renderOnboardedApp, runAndSettle } from './render-app';
@@ -38,7 +39,7 @@ describe('before a section', () => {
   test('an unverified position is reported', async () => {
     const sections = [{ ...FIRST_SECTION, positionUnverified: true }];
     await renderDriveAt(-600, 120, { sectionsPayload: { version: 1, sections } });
-    expect(screen.getByText('Position unverified')).toBeOnTheScreen();
+    expect(screen.getByText('Gantries unverified')).toBeOnTheScreen();
   });
 });
 
@@ -111,6 +112,19 @@ describe('in a section', () => {
     ).toHaveLength(6);
   });
 
+  test('a frozen average has no status', async () => {
+    const { vehicle } = await renderDriveAt(1000, 120);
+    await runAndSettle(() => vehicle.driveFor(150, 120, { hasGps: false }));
+    expect(screen.queryByText('Within the limit')).toBeNull();
+  });
+
+  test('a current speed over the limit is red while the average is green', async () => {
+    const { vehicle } = await renderDriveAt(2000, 110);
+    await runAndSettle(() => vehicle.driveFor(10, 135));
+    expect(screen.getByText('Within the limit')).toBeOnTheScreen();
+    expect(screen.getByText('135')).toHaveStyle({ color: PALETTES.day.tones.red.text });
+  });
+
   test('Italian distances have a decimal comma', async () => {
     await renderDriveAt(3600, 144, { languageTags: ['it-IT'] });
     expect(screen.getByText('6,4')).toBeOnTheScreen();
@@ -157,6 +171,16 @@ describe('monitoring', () => {
     await pressControl('Pause');
     expect(screen.getByText('Monitoring paused')).toBeOnTheScreen();
     expect(services.location.getMode()).toBeNull();
+  });
+
+  test.each([
+    ['Cancel', 'inSection'],
+    ['Pause anyway', 'abandoned'],
+  ])('Pause during a run, then %s, leaves the run %s', async (button, expectedState) => {
+    const { runtime } = await renderDriveAt(1000, 120);
+    await pressControl('Pause');
+    await pressControl(button);
+    expect(runtime.drive.getState().snapshot.state).toBe(expectedState);
   });
 
   test('Resume restarts location updates', async () => {

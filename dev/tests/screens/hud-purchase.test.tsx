@@ -1,18 +1,19 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { createTestSection, FIRST_SECTION } from '../support/test-sections';
 import { pressControl, renderOnboardedApp, runAndSettle } from './render-app';
 import './setup';
 
 const BUY_BUTTON = 'Buy for €4.99';
 
-async function renderPurchaseSheet(billingState = {}) {
-  const app = await renderOnboardedApp();
+async function renderPurchaseSheet(billingState = {}, options = {}) {
+  const app = await renderOnboardedApp(options);
   app.services.billing.state.setState(billingState);
   await pressControl('HUD');
   return app;
 }
 
-async function renderHud() {
-  const app = await renderPurchaseSheet();
+async function renderHud(options = {}) {
+  const app = await renderPurchaseSheet({}, options);
   await pressControl(BUY_BUTTON);
   return app;
 }
@@ -72,6 +73,14 @@ describe('HUD', () => {
     expect(screen.getByLabelText('Current, 120 kilometres per hour')).toBeOnTheScreen();
     expect(screen.getByLabelText('Average, 120 kilometres per hour')).toBeOnTheScreen();
     expect(screen.getByLabelText('Limit, 130 kilometres per hour')).toBeOnTheScreen();
+  });
+
+  test('between consecutive sections the HUD shows the final average with the new limit', async () => {
+    const sections = [FIRST_SECTION, createTestSection(10_000, 15_000, { limitKmh: 110 })];
+    const { vehicle } = await renderHud({ sectionsPayload: { version: 1, sections } });
+    await runAndSettle(() => vehicle.driveTo(10_150, 120));
+    expect(screen.getByLabelText('Final average, 120 kilometres per hour')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Limit, 110 kilometres per hour')).toBeOnTheScreen();
   });
 
   test('a press shorter than 2 s does not exit', async () => {

@@ -7,6 +7,8 @@ export interface Figure {
   value: string;
   unit: string | null;
   accessibilityLabel: string;
+  /** Shown in red. */
+  isOverLimit?: boolean;
 }
 
 export function createSpeedFigure(

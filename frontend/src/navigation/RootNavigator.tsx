@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, type ReactElement } from 'react';
+import { PauseSheet } from '@/features/drive/screens/PauseSheet';
 import { HudScreen } from '@/features/hud/screens/HudScreen';
 import { PurchaseSheet } from '@/features/premium/screens/PurchaseSheet';
 import { DeleteNoteSheet } from '@/features/records/screens/DeleteNoteSheet';
@@ -45,6 +46,7 @@ export function RootNavigator(): ReactElement {
         />
         <Stack.Group screenOptions={{ presentation: 'transparentModal', animation: 'fade' }}>
           <Stack.Screen name="Purchase" component={PurchaseSheet} />
+          <Stack.Screen name="Pause" component={PauseSheet} />
           <Stack.Screen name="DeleteNote" component={DeleteNoteSheet} />
           <Stack.Screen name="DeleteRecords" component={DeleteRecordsSheet} />
         </Stack.Group>

@@ -16,6 +16,7 @@ export type RootStackParams = {
   About: { topic: AboutTopic };
   Hud: undefined;
   Purchase: undefined;
+  Pause: undefined;
   DeleteNote: SectionIdentity;
   DeleteRecords: undefined;
 };

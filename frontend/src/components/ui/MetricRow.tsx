@@ -21,7 +21,7 @@ export function MetricRow({
 
   return (
     <View style={isColumn ? styles.column : styles.row}>
-      {figures.map(({ label, value, unit, accessibilityLabel }, index) => (
+      {figures.map(({ label, value, unit, accessibilityLabel, isOverLimit }, index) => (
         <Fragment key={label}>
           {index > 0 && <Divider />}
           <View
@@ -33,7 +33,7 @@ export function MetricRow({
               <Digits
                 value={value}
                 fontSize={isColumn ? fontSize * 1.5 : fontSize}
-                color={palette.text}
+                color={isOverLimit ? palette.tones.red.text : palette.text}
               />
               {unit !== null && (
                 <AppText variant="unit" isSecondary>

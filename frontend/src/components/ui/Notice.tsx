@@ -48,7 +48,7 @@ export function Notice({ icon, title, body, tone = 'neutral', action }: NoticePr
 
 /** Shows the title only. With an action, the whole notice is its button. */
 export function CompactNotice({ icon, title, tone, action }: NoticeProps): ReactElement {
-  const notice = <Notice icon={icon} title={title} tone={tone} />;
+  const notice = <Notice icon={action ? 'arrow-forward-circle' : icon} title={title} tone={tone} />;
   if (!action) return notice;
   return (
     <Touchable label={`${title}. ${action.label}`} onPress={action.onPress}>

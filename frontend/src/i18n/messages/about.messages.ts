@@ -62,7 +62,7 @@ const it: typeof en = {
     body: 'Le tratte provengono da elenchi pubblici. L’app non può sapere se il controllo è in funzione, e qualche tratta può mancare.',
   },
   onDevice: {
-    title: 'Nulla lascia il telefono',
+    title: 'Tutto resta sul telefono',
     body: 'Posizione e velocità non vengono mai inviate né salvate.',
   },
   noAccount: {

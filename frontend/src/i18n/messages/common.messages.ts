@@ -24,7 +24,7 @@ const en = {
   length: 'Length',
   favourite: 'Favourite',
   muted: 'Muted',
-  positionUnverified: 'Position unverified',
+  positionUnverified: 'Gantries unverified',
   positionUnverifiedDetail:
     'The gantries may not be where Tratta shows them. Follow the road signs.',
   followSigns: 'Follow the signs',
@@ -50,7 +50,7 @@ const it: typeof en = {
   length: 'Lunghezza',
   favourite: 'Preferita',
   muted: 'Silenziata',
-  positionUnverified: 'Posizione non verificata',
+  positionUnverified: 'Portali non verificati',
   positionUnverifiedDetail:
     'I portali potrebbero non essere dove li mostra l’app. Segui la segnaletica.',
   followSigns: 'Segui i cartelli',

@@ -14,7 +14,7 @@ const en = {
     failed: 'No voice. Check your phone’s text-to-speech settings',
   },
   margin: 'Margin',
-  marginDetail: 'Early warning',
+  marginDetail: 'Warns this far below the limit',
   decreaseMargin: 'Decrease margin',
   increaseMargin: 'Increase margin',
 
@@ -85,7 +85,7 @@ const it: typeof en = {
     failed: 'Nessuna voce. Controlla la sintesi vocale del telefono',
   },
   margin: 'Margine',
-  marginDetail: 'Preavviso',
+  marginDetail: 'Avvisa prima del limite',
   decreaseMargin: 'Riduci il margine',
   increaseMargin: 'Aumenta il margine',
 

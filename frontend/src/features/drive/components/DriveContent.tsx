@@ -9,6 +9,9 @@ import { DriveNotices } from './DriveNotices';
 import { SpeedGauge } from './SpeedGauge';
 import { StoppedPanel } from './StoppedPanel';
 
+/** On a tablet, taller cards would be mostly empty. */
+const MAX_LANDSCAPE_HEIGHT = 620;
+
 export function DriveContent(): ReactElement {
   const { isLandscape, gap, detailsWidth } = useDriveLayout();
   const stopReason = useStopReason();
@@ -50,6 +53,6 @@ export function DriveContent(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row' },
+  row: { flex: 1, flexDirection: 'row', maxHeight: MAX_LANDSCAPE_HEIGHT },
   column: { flex: 1 },
 });

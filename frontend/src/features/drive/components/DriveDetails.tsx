@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useDriveLayout } from '../hooks/drive-layout.context';
 import { useSnapshot } from '../hooks/use-snapshot';
 import { DatabaseSummary } from './DatabaseSummary';
 import { JoinedCard } from './JoinedCard';
@@ -9,6 +10,10 @@ import { UpcomingCard } from './UpcomingCard';
 /** The cards that go with the gauge in each run state. */
 export function DriveDetails(): ReactElement {
   const state = useSnapshot((snapshot) => snapshot.state);
+  const { isCompact, isLandscape } = useDriveLayout();
+  // While approaching, the note needs the space.
+  const hasDatabaseSummary = state !== 'approaching' || !(isCompact || isLandscape);
+
   switch (state) {
     case 'inSection':
       return (
@@ -37,7 +42,7 @@ export function DriveDetails(): ReactElement {
       return (
         <>
           <UpcomingCard hasSectionLink />
-          <DatabaseSummary />
+          {hasDatabaseSummary && <DatabaseSummary />}
         </>
       );
   }

@@ -3,10 +3,12 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '@/components/ui/IconButton';
 import { useI18n } from '@/i18n/use-i18n';
+import { useRootNavigation } from '@/navigation/use-root-navigation';
 import { useRuntime } from '@/runtime/runtime.context';
 import { usePalette } from '@/theme/theme.context';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { useDriveLayout } from '../hooks/drive-layout.context';
+import { useSnapshot } from '../hooks/use-snapshot';
 
 /** Rain and Pause, in the gauge's top corners in every state. */
 export const GaugeControls = memo(function GaugeControls(): ReactElement {
@@ -15,6 +17,8 @@ export const GaugeControls = memo(function GaugeControls(): ReactElement {
   const { drive, monitoring } = useRuntime();
   const { gap, textScale } = useDriveLayout();
   const isRaining = useStore(drive, (state) => state.isRaining);
+  const isInRun = useSnapshot(({ state }) => state === 'inSection');
+  const navigation = useRootNavigation();
   const sideLength = MIN_TOUCH_SIZE * textScale;
   const buttonStyle = [
     styles.button,
@@ -45,7 +49,7 @@ export const GaugeControls = memo(function GaugeControls(): ReactElement {
       <IconButton
         label={messages.drive.pause}
         icon="pause"
-        onPress={monitoring.pauseMonitoring}
+        onPress={isInRun ? () => navigation.navigate('Pause') : monitoring.pauseMonitoring}
         style={[buttonStyle, { right: gap }]}
       />
     </>

@@ -13,7 +13,7 @@ const LIMIT_REASON_ICONS = {
   rain: 'rainy',
   newDriver: 'id-card',
   camperOrCoach: 'bus',
-  trailerOrHeavyLorry: 'link',
+  trailerOrHeavyLorry: 'bus',
 } as const;
 
 /** Shows `children` beside the limit sign, and the reason when the driver's limit is the lower one. */

@@ -15,7 +15,7 @@ import { usePalette } from '@/theme/theme.context';
 import { SPACING } from '@/theme/tokens';
 import { useDriveLayout } from '../hooks/drive-layout.context';
 import { useSnapshot } from '../hooks/use-snapshot';
-import { selectAverage, selectCurrentSection } from '../utils/snapshot-selectors';
+import { selectCurrentSection, selectIsSpeeding, selectTone } from '../utils/snapshot-selectors';
 import { DetailCard } from './DetailCard';
 
 const BAR_THICKNESS = 10;
@@ -28,7 +28,10 @@ function createMetrics(snapshot: DriveSnapshot, i18n: I18n): Figure[] {
       return [
         createDistanceFigure(drive.remaining, snapshot.remainingM, i18n),
         createDurationFigure(drive.elapsed, snapshot.elapsedS, i18n),
-        createSpeedFigure(drive.current, snapshot.currentSpeedKmh, i18n),
+        {
+          ...createSpeedFigure(drive.current, snapshot.currentSpeedKmh, i18n),
+          isOverLimit: selectIsSpeeding(snapshot),
+        },
       ];
     case 'joined':
       return [
@@ -55,7 +58,7 @@ export function ProgressCard(): ReactElement | null {
   const section = selectCurrentSection(snapshot);
   if (!section) return null;
 
-  const tone = selectAverage(snapshot)?.status ?? 'neutral';
+  const tone = selectTone(snapshot);
   const progress = 'progress' in snapshot ? snapshot.progress : 1;
   return (
     <DetailCard style={{ paddingVertical: cardPadding * 0.9, gap: cardPadding * 0.6 }}>

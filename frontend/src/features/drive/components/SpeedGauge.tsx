@@ -23,7 +23,8 @@ export function SpeedGauge(): ReactElement {
   const { isCompact, textScale } = useDriveLayout();
   const [size, handleLayout] = useMeasuredSize(INITIAL_SIZE);
   const reading = useSnapshot((snapshot) => selectPrimaryReading(snapshot, i18n.messages.drive));
-  const colors = usePalette().tones[reading.tone];
+  const { tones } = usePalette();
+  const colors = tones[reading.tone];
   const figure = createSpeedFigure(reading.label, reading.speedKmh, i18n);
   const { arcDiameter, fontSize, paddingTop } = calculateGaugeLayout(size, textScale);
 
@@ -35,7 +36,7 @@ export function SpeedGauge(): ReactElement {
           <AppText variant="label" isSecondary>
             {figure.label}
           </AppText>
-          <Digits value={figure.value} fontSize={fontSize} color={colors.text} />
+          <Digits value={figure.value} fontSize={fontSize} color={tones[reading.figureTone].text} />
           <AppText variant={isCompact ? 'strong' : 'row'} isSecondary>
             {figure.unit}
           </AppText>

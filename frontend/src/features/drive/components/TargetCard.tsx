@@ -18,7 +18,7 @@ export function TargetCard(): ReactElement | null {
   );
   if (!run) return null;
 
-  const { drive, common } = i18n.messages;
+  const { drive } = i18n.messages;
   return (
     <DetailCard>
       <LimitPanel limitKmh={run.limitKmh} reason={run.reason}>
@@ -33,7 +33,7 @@ export function TargetCard(): ReactElement | null {
         ) : (
           <LargeFigure
             {...createSpeedFigure(drive.targetSpeed, run.targetKmh, i18n)}
-            unit={`${common.kmh} ${drive.orLess}`}
+            unit={drive.targetUnit}
           />
         )}
       </LimitPanel>

@@ -18,7 +18,7 @@ interface Upcoming extends EffectiveLimit {
 }
 
 function selectUpcoming(snapshot: DriveSnapshot): Upcoming | null {
-  if (!('upcoming' in snapshot) || !snapshot.upcoming) return null;
+  if (!('upcoming' in snapshot) || !snapshot.upcoming || snapshot.gpsStatus === 'lost') return null;
   const { section, distanceM, limit } = snapshot.upcoming;
   return { section, distanceM, ...limit, isApproaching: snapshot.state === 'approaching' };
 }

@@ -1,6 +1,6 @@
 import type { Section } from '@tratta/core';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { NotePreview } from '@/features/records/components/NotePreview';
@@ -42,21 +42,23 @@ export const UpcomingSectionLink = memo(function UpcomingSectionLink({
       onPress={() => openSection(section)}
       style={[styles.link, { paddingHorizontal: cardPadding, paddingVertical: gap }]}
     >
-      <SectionSummary
-        section={section}
-        caption={caption}
-        badgeSize={40 * textScale}
-        titleVariant={isCompact ? 'strong' : 'row'}
-      >
-        {isApproaching && <NotePreview note={record.note} />}
-      </SectionSummary>
-      {record.muted && <Icon name="volume-mute" size={18} color={palette.secondaryText} />}
-      {record.favourite && <Icon name="star" color={palette.star} />}
-      <Icon name="chevron-forward" size={18} color={palette.secondaryText} />
+      <View style={styles.row}>
+        <SectionSummary
+          section={section}
+          caption={isCompact && isApproaching ? undefined : caption}
+          badgeSize={40 * textScale}
+          titleVariant={isCompact ? 'strong' : 'row'}
+        />
+        {record.muted && <Icon name="volume-mute" size={18} color={palette.secondaryText} />}
+        {record.favourite && <Icon name="star" color={palette.star} />}
+        <Icon name="chevron-forward" size={18} color={palette.secondaryText} />
+      </View>
+      {isApproaching && <NotePreview note={record.note} />}
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', gap: SPACING.extraSmall },
+  link: { gap: SPACING.extraSmall },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.extraSmall },
 });

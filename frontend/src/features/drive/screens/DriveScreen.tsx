@@ -36,5 +36,5 @@ export function DriveScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
+  content: { flex: 1, justifyContent: 'center' },
 });

@@ -8,6 +8,10 @@ const ARC_WIDTH_RATIO = 0.9;
 const FONT_TO_DIAMETER_RATIO = 0.36;
 const MIN_ARC_DIAMETER = 215;
 const MIN_FONT_SIZE = 44;
+const FULL_FONT_SIZE = 116;
+
+/** The arc is dropped when it would shrink the figure below this fraction of its size. */
+const MIN_ARC_FONT_RATIO = 0.86;
 
 /** The status line and the card's padding. */
 const STATUS_HEIGHT = 60;
@@ -30,15 +34,19 @@ export function calculateGaugeLayout({ width, height }: Size, textScale: number)
   const paddingTop = isBelowButtons ? MIN_TOUCH_SIZE : 0;
   const availableHeight = height - paddingTop - STATUS_HEIGHT * textScale;
 
-  const arcDiameter = Math.min(width * ARC_WIDTH_RATIO, availableHeight / ARC_HEIGHT_RATIO);
-  if (arcDiameter >= MIN_ARC_DIAMETER) {
-    return { arcDiameter, fontSize: arcDiameter * FONT_TO_DIAMETER_RATIO, paddingTop };
-  }
-
   const sideMargin = SPACING.medium + (isBelowButtons ? 0 : MIN_TOUCH_SIZE);
-  const fontSize = Math.min(
+  const plainFontSize = Math.min(
     (width - 2 * sideMargin) / THREE_DIGIT_WIDTH_EM,
     availableHeight - CAPTIONS_HEIGHT,
   );
-  return { arcDiameter: null, fontSize: Math.max(MIN_FONT_SIZE, fontSize), paddingTop };
+
+  const arcDiameter = Math.min(width * ARC_WIDTH_RATIO, availableHeight / ARC_HEIGHT_RATIO);
+  const arcFontSize = arcDiameter * FONT_TO_DIAMETER_RATIO;
+  const hasArc =
+    arcDiameter >= MIN_ARC_DIAMETER &&
+    arcFontSize >= MIN_ARC_FONT_RATIO * Math.min(plainFontSize, FULL_FONT_SIZE);
+
+  return hasArc
+    ? { arcDiameter, fontSize: arcFontSize, paddingTop }
+    : { arcDiameter: null, fontSize: Math.max(MIN_FONT_SIZE, plainFontSize), paddingTop };
 }

@@ -2,7 +2,7 @@ import type { Average, DriveSnapshot } from '@tratta/core';
 import type { IconName } from '@/components/ui/Icon';
 import type { Messages } from '@/i18n/catalog';
 import type { Tone } from '@/theme/palettes';
-import { selectAverage, selectLimit } from './snapshot-selectors';
+import { selectAverage, selectIsSpeeding, selectLimit, selectTone } from './snapshot-selectors';
 
 export const STATUS_ICONS = {
   green: 'checkmark-circle',
@@ -23,6 +23,8 @@ export interface PrimaryReading extends Partial<StatusLine> {
   speedKmh: number | null;
   limitKmh: number | null;
   tone: Tone;
+  /** The tone of the digits: `tone`, or red for a current speed over the limit. */
+  figureTone: Tone;
 }
 
 type DriveMessages = Messages['drive'];
@@ -48,9 +50,10 @@ function createAverageStatusLine(
 }
 
 function createStateStatusLine(
-  state: DriveSnapshot['state'],
+  { state, gpsStatus }: DriveSnapshot,
   messages: DriveMessages,
 ): StatusLine | null {
+  if (gpsStatus === 'lost') return null;
   switch (state) {
     case 'approaching':
       return { statusIcon: 'flag', statusText: messages.approaching };
@@ -70,15 +73,17 @@ export function selectPrimaryReading(
   const isAverage = snapshot.state === 'inSection' || snapshot.state === 'exited';
   const average = selectAverage(snapshot);
   const limit = selectLimit(snapshot);
+  const tone = selectTone(snapshot);
 
   return {
     isAverage,
     label: isAverage ? getAverageLabel(snapshot, messages) : messages.currentSpeed,
     speedKmh: isAverage ? (average?.displayedKmh ?? null) : snapshot.currentSpeedKmh,
     limitKmh: limit?.limitKmh ?? null,
-    tone: average?.status ?? 'neutral',
-    ...(average && limit
+    tone,
+    figureTone: !isAverage && selectIsSpeeding(snapshot) ? 'red' : tone,
+    ...(average && limit && tone !== 'neutral'
       ? createAverageStatusLine(average, limit.limitKmh, messages)
-      : createStateStatusLine(snapshot.state, messages)),
+      : createStateStatusLine(snapshot, messages)),
   };
 }

@@ -1,4 +1,5 @@
 import type { Average, DriveSnapshot, EffectiveLimit, Section } from '@tratta/core';
+import type { Tone } from '@/theme/palettes';
 
 /** The section that the car is in, or has just finished. */
 export function selectCurrentSection(snapshot: DriveSnapshot): Section | null {
@@ -37,4 +38,14 @@ export function selectLimit(snapshot: DriveSnapshot): EffectiveLimit | null {
     default:
       return null;
   }
+}
+
+/** A frozen average has no colour: it says nothing about the driving since the signal was lost. */
+export function selectTone(snapshot: DriveSnapshot): Tone {
+  return snapshot.gpsStatus === 'lost' ? 'neutral' : (selectAverage(snapshot)?.status ?? 'neutral');
+}
+
+/** True when the current speed is over the section's limit, whatever the average is. */
+export function selectIsSpeeding(snapshot: DriveSnapshot): boolean {
+  return 'limit' in snapshot && (snapshot.currentSpeedKmh ?? 0) > snapshot.limit.limitKmh;
 }

@@ -42,10 +42,15 @@ function HudFigure({ figure, fontSize, color, icon }: HudFigureProps): ReactElem
 interface HudFiguresProps {
   reading: PrimaryReading;
   currentSpeedKmh: number | null;
+  isSpeeding?: boolean;
 }
 
 /** Average, current speed and limit, as large as the parent allows. It does not mirror them. */
-export function HudFigures({ reading, currentSpeedKmh }: HudFiguresProps): ReactElement {
+export function HudFigures({
+  reading,
+  currentSpeedKmh,
+  isSpeeding,
+}: HudFiguresProps): ReactElement {
   const i18n = useI18n();
   const [size, handleLayout] = useMeasuredSize(INITIAL_SIZE);
   const layout = calculateHudLayout(size);
@@ -60,14 +65,16 @@ export function HudFigures({ reading, currentSpeedKmh }: HudFiguresProps): React
         <HudFigure
           figure={primaryFigure}
           fontSize={layout.primaryFontSize}
-          color={PALETTES.night.tones[reading.tone].text}
+          color={PALETTES.night.tones[reading.figureTone].text}
           icon={reading.statusIcon}
         />
         <View style={[styles.figure, { gap: layout.gap }]}>
           <HudFigure
             figure={secondaryFigure}
             fontSize={layout.secondaryFontSize}
-            color={HUD_COLORS.text}
+            color={
+              reading.isAverage && isSpeeding ? PALETTES.night.tones.red.text : HUD_COLORS.text
+            }
           />
           <View style={reading.limitKmh === null && styles.dimmed}>
             <LimitSign limitKmh={reading.limitKmh} size={layout.signSize} />

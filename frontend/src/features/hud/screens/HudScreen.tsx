@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnapshot } from '@/features/drive/hooks/use-snapshot';
+import { selectIsSpeeding } from '@/features/drive/utils/snapshot-selectors';
 import { useWakeLock } from '@/hooks/use-wake-lock';
 import { useRuntime } from '@/runtime/runtime.context';
 import { HUD_COLORS } from '@/theme/palettes';
@@ -14,7 +15,8 @@ import { useHudReading } from '../hooks/use-hud-reading';
 function LiveFigures(): ReactElement {
   const reading = useHudReading();
   const currentSpeedKmh = useSnapshot((snapshot) => snapshot.currentSpeedKmh);
-  return <HudFigures reading={reading} currentSpeedKmh={currentSpeedKmh} />;
+  const isSpeeding = useSnapshot(selectIsSpeeding);
+  return <HudFigures reading={reading} currentSpeedKmh={currentSpeedKmh} isSpeeding={isSpeeding} />;
 }
 
 export function HudScreen(): ReactElement {

@@ -17,6 +17,7 @@ export function HudPreview(): ReactElement {
           speedKmh: 121,
           limitKmh: 130,
           tone: 'green',
+          figureTone: 'green',
         }}
         currentSpeedKmh={123}
       />

@@ -23,6 +23,7 @@ function BuyButton(): ReactElement {
       return (
         <Button
           label={messages.premium.formatBuy(price.price)}
+          variant={transaction === 'pending' ? 'secondary' : 'primary'}
           isDisabled={transaction === 'restoring'}
           onPress={() => void premium.buyPremium()}
         />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { useI18n } from '@/i18n/use-i18n';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useCloseScreen } from '@/navigation/use-close-screen';
 import { useRuntime } from '@/runtime/runtime.context';
-import { DeleteConfirmation } from '../components/DeleteConfirmation';
 
 export function DeleteNoteSheet({ route }: RootScreenProps<'DeleteNote'>): ReactElement {
   const { messages } = useI18n();
@@ -16,5 +16,12 @@ export function DeleteNoteSheet({ route }: RootScreenProps<'DeleteNote'>): React
     closeScreen();
   }
 
-  return <DeleteConfirmation {...messages.records.deleteNotePrompt} onConfirm={deleteNote} />;
+  return (
+    <ConfirmationSheet
+      icon="trash-outline"
+      confirmLabel={messages.records.confirmDelete}
+      {...messages.records.deleteNotePrompt}
+      onConfirm={deleteNote}
+    />
+  );
 }

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { Notice } from '@/components/ui/Notice';
 import { useI18n } from '@/i18n/use-i18n';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useRuntime } from '@/runtime/runtime.context';
-import { DeleteConfirmation } from '../components/DeleteConfirmation';
 
 export function DeleteRecordsSheet({ navigation }: RootScreenProps<'DeleteRecords'>): ReactElement {
   const { messages } = useI18n();
@@ -21,7 +21,9 @@ export function DeleteRecordsSheet({ navigation }: RootScreenProps<'DeleteRecord
   }
 
   return (
-    <DeleteConfirmation
+    <ConfirmationSheet
+      icon="trash-outline"
+      confirmLabel={messages.records.confirmDelete}
       {...messages.records.deleteAllPrompt}
       isBusy={status === 'deleting'}
       onConfirm={() => void deleteRecords()}
@@ -29,6 +31,6 @@ export function DeleteRecordsSheet({ navigation }: RootScreenProps<'DeleteRecord
       {status === 'failed' && (
         <Notice icon="alert-circle-outline" tone="red" title={messages.records.deleteFailed} />
       )}
-    </DeleteConfirmation>
+    </ConfirmationSheet>
   );
 }

@@ -1,35 +1,40 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { BottomSheet } from '@/components/ui/BottomSheet';
-import { Button } from '@/components/ui/Button';
-import { ButtonGroup } from '@/components/ui/ButtonGroup';
-import { IconTile } from '@/components/ui/IconTile';
+import { AppText } from './AppText';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { ButtonGroup } from './ButtonGroup';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
 import { useI18n } from '@/i18n/use-i18n';
 import { useCloseScreen } from '@/navigation/use-close-screen';
 import { SPACING } from '@/theme/tokens';
 
-interface DeleteConfirmationProps {
+interface ConfirmationSheetProps {
+  icon: IconName;
   title: string;
   body: string;
+  confirmLabel: string;
   onConfirm: () => void;
   isBusy?: boolean;
   children?: ReactNode;
 }
 
-export function DeleteConfirmation({
+export function ConfirmationSheet({
+  icon,
   title,
   body,
+  confirmLabel,
   onConfirm,
   isBusy,
   children,
-}: DeleteConfirmationProps): ReactElement {
+}: ConfirmationSheetProps): ReactElement {
   const { messages } = useI18n();
   const closeScreen = useCloseScreen();
 
   const header = (
     <View style={styles.header}>
-      <IconTile icon="trash-outline" tone="red" size={44} />
+      <IconTile icon={icon} tone="red" size={44} />
       <AppText role="heading" variant="subheading" style={styles.title}>
         {title}
       </AppText>
@@ -37,12 +42,7 @@ export function DeleteConfirmation({
   );
   const footer = (
     <ButtonGroup>
-      <Button
-        variant="destructive"
-        label={messages.records.confirmDelete}
-        isBusy={isBusy}
-        onPress={onConfirm}
-      />
+      <Button variant="destructive" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
       <Button
         variant="secondary"
         label={messages.common.cancel}
