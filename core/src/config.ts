@@ -7,13 +7,21 @@ export const ENGINE_CONFIG = {
     /** Position error accepted between two fixes, in addition to their reported accuracies. */
     positionToleranceM: 10,
     maxSpeedMps: 100,
+    /** The mean speed between two fixes exceeds theirs, or this one, by at most the margin. */
+    cruiseSpeedMps: 36,
+    speedMarginMps: 20,
+    /** A mean speed across a gap that exceeds both fixes' by this ratio needs confirmation. */
+    maxExpectedSpeedRatio: 1.25,
     maxAccelerationMps2: 4,
     /** Largest angle between a fix's heading and the bearing to a next fix that has none. */
     maxTurnDeg: 60,
-    /** This many rejected fixes that agree with each other replace the last accepted one. */
-    recoveryFixCount: 5,
+    /** A first fix that no other follows within this time can be a cached one. */
+    secondFixTimeoutS: 15,
+    /** Rejected fixes that agree with each other for this long are accepted as a jump. */
+    positionJumpTimeoutS: 30,
+    clockJumpTimeoutS: 4,
     /** A fix this far ahead of the ticks, with no distance to match, has a suspect timestamp. */
-    maxClockLeadS: 12,
+    maxClockLeadS: 8,
     /** An older fix indicates a clock change, not a late delivery. */
     maxDeliveryDelayS: 600,
   },
@@ -24,7 +32,7 @@ export const ENGINE_CONFIG = {
     minDisplacementM: 25,
     standstillSpeedMps: 1,
     /** Rate at which the error of a dead-reckoned position grows. */
-    deadReckoningErrorMps: 2,
+    deadReckoningErrorMps: 0.5,
     /** Standard error of the first speed after a gap, and the largest that is corrected. */
     firstSpeedErrorMps: 2,
     maxFirstSpeedErrorMps: 8,
@@ -37,6 +45,10 @@ export const ENGINE_CONFIG = {
     maxExtrapolationS: 120,
     /** Distance past the end gantry at which a run ends without a fix near that gantry. */
     overrunM: 300,
+    /** Longest wait of an extrapolated exit for a fix. Less than `staleEventS`. */
+    maxDeferralS: 18,
+    /** An exit that is extrapolated over more of its section is too uncertain to be announced. */
+    maxExtrapolatedFraction: 0.2,
     /** No entry is inferred across a longer gap, since the route taken is unknown. */
     maxEntryGapS: 3600,
     /** Largest ratio of road distance to straight-line distance across a gap. */
@@ -60,13 +72,12 @@ export const ENGINE_CONFIG = {
     maxEntryAngleDeg: 45,
     /** A heading further than this from the path's belongs to the opposite carriageway. */
     oppositeAngleDeg: 110,
-    /** A join this soon after an approach from within this distance counts as an entry. */
-    finalApproachTimeoutS: 15,
-    finalApproachM: 400,
     joinRadiusM: 40,
     maxJoinAngleDeg: 25,
     offRouteDistanceM: 150,
     offRouteTimeoutS: 30,
+    /** A run survives a position jump that changes its average by at most this much. */
+    maxAverageJumpKmh: 20,
     /** Distance over which the integrated speed converges to the projected position. */
     smoothingDistanceM: 600,
     maxSmoothingErrorM: 8,
@@ -94,9 +105,13 @@ export const ENGINE_CONFIG = {
   },
   display: {
     averageDelayS: 10,
+    /** A higher average results from wrong positions or timestamps, and is not reported. */
+    maxAverageKmh: 300,
     outcomeDurationS: 10,
     /** An event that is detected later than this is not announced. */
     staleEventS: 20,
+    /** For this long after a run ends, no event of its section is emitted. */
+    eventRetentionS: 60,
   },
   target: {
     minKmh: 60,

@@ -6,7 +6,7 @@ function drivePhases(...speedsKmh) {
   return runFixes(createFixes({ northM: -30 }, ...phases));
 }
 
-test('an amber alert does not use up the red one', () => {
+test('an amber alert does not suppress the red one', () => {
   expect(drivePhases(129, 140).eventTypes).toEqual(['entered', 'amber', 'red']);
 });
 

@@ -31,6 +31,16 @@ test('no displayed figure is negative', () => {
   });
 });
 
+test('no average exceeds 300 km/h', () => {
+  assertForEveryDrive(({ snapshots, events }) => {
+    const averages = [...snapshots, ...events].flatMap(
+      ({ average, result }) => average ?? result?.average ?? [],
+    );
+
+    expect(averages.filter(({ exactKmh }) => exactKmh > 300)).toEqual([]);
+  });
+});
+
 test('a displayed target is never above the limit or below 60 km/h', () => {
   assertForEveryDrive(({ snapshots }) => {
     const withTarget = snapshots.filter(({ targetKmh }) => typeof targetKmh === 'number');

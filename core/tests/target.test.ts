@@ -56,7 +56,7 @@ test('the target is the limit once the allowed time has elapsed', () => {
   expect(driveSection(60, 300).targetKmh).toBe(130);
 });
 
-test('the target does not collapse in the last metres of a run that ends within the limit', () => {
+test('the target does not fall in the last metres of a run that ends within the limit', () => {
   expect(driveSection(130.3, 276)).toMatchObject({
     remainingM: expect.closeTo(10, 0),
     targetKmh: 120,

@@ -78,6 +78,10 @@ export function* generateReplayRecords(
     yield* dispatchInput({ type: 'fix', fix });
   }
   yield* generateTicks(Math.floor((lastFixTimeMs - tickTimeMs) / MS_PER_S) + 1);
+  // Flushes the deferred events. A run that the trace stops in has no end.
+  yield* dispatchInput({ type: 'interrupt', reason: 'paused' }).filter(
+    ({ type }) => type !== 'abandoned',
+  );
 }
 
 /** False for a timestamp in the future, after which the trace continues from `lastFixTimeMs`. */

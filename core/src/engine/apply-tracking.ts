@@ -31,14 +31,14 @@ function emitEvents(state: EngineState, candidates: RunEvent[], timeMs: number):
   let { eventLog, outcome } = state;
   const events: RunEvent[] = [];
   for (const event of candidates) {
-    if (isNewEvent(eventLog, event)) {
+    const isNew = isNewEvent(eventLog, event);
+    if (isNew) {
       events.push(event);
       eventLog = [...eventLog, event];
-      if (isEndEvent(event)) outcome = { event, sinceMs: timeMs };
-    } else if (event.type === 'exited' && outcome) {
-      // A measured exit corrects the displayed result of an extrapolated one.
-      outcome = { event, sinceMs: Math.max(outcome.sinceMs, event.timeMs) };
     }
+    // A measured exit is displayed even after an extrapolated one was emitted.
+    if (event.type === 'exited' || (isNew && isEndEvent(event)))
+      outcome = { event, sinceMs: timeMs };
   }
   return { state: { ...state, eventLog, outcome }, events };
 }

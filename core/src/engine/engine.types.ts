@@ -3,7 +3,7 @@ import type { DriverProfile } from '../figures/effective-limit';
 import type { Target } from '../figures/target';
 import type { Fix } from '../fixes/fix';
 import type { FixFilter } from '../fixes/fix-filter';
-import type { Tracking } from '../runs/run.types';
+import type { TrackingHistory } from '../runs/run.types';
 import type { SectionIndex } from '../sections/section-index';
 import type { RunEvent } from './run-event.types';
 
@@ -21,16 +21,14 @@ export interface EngineContext {
 }
 
 /** Holds positions, so it must never be stored or logged. Read it through the selectors. */
-export interface EngineState {
+export interface EngineState extends TrackingHistory {
   /** The time of the latest fix or tick, on the engine's clock. */
   timeMs: number;
   filter: FixFilter;
-  /** The tracking at the last accepted fix. Ticks never change it. */
-  confirmed: Tracking;
-  /** `confirmed`, extrapolated to `timeMs`. This is what the driver sees. */
-  estimated: Tracking;
   target: Target | null;
   eventLog: EventLog;
+  /** The events at the end of `eventLog` that have not been emitted yet. */
+  deferredEvents: readonly RunEvent[];
   /** How the last run ended, and since when that has been shown. */
   outcome: { event: EndEvent; sinceMs: number } | null;
 }

@@ -1,11 +1,17 @@
 import { ENGINE_CONFIG } from '../config';
-import { abandonDisprovedRuns, abandonLoggedRuns, removeEndedRuns } from '../events/event-log';
+import { countDueEvents } from '../events/deferral';
+import { abandonLoggedRuns } from '../events/event-log';
 import { calculateDurationS, MS_PER_S } from '../figures/units';
 import type { Fix } from '../fixes/fix';
-import { filterFix, getLastFix, INITIAL_FIX_FILTER, isSuspectTick } from '../fixes/fix-filter';
-import { isGap } from '../fixes/gps-gap';
+import {
+  filterFix,
+  INITIAL_FIX_FILTER,
+  isAwaitingSecondFix,
+  isSuspectTick,
+} from '../fixes/fix-filter';
 import { extrapolateTracking } from '../runs/extrapolation';
-import { INITIAL_TRACKING, resolveTracking } from '../runs/tracking';
+import { INITIAL_TRACKING } from '../runs/tracking';
+import { applyFixStep } from './apply-fix-step';
 import { applyTracking } from './apply-tracking';
 import type { EngineContext, EngineInput, EngineState, EngineUpdate } from './engine.types';
 import type { RunEvent } from './run-event.types';
@@ -14,10 +20,12 @@ import type { AbandonReason } from './snapshot.types';
 export const INITIAL_ENGINE_STATE: EngineState = {
   timeMs: 0,
   filter: INITIAL_FIX_FILTER,
+  checkpoint: INITIAL_TRACKING,
   confirmed: INITIAL_TRACKING,
   estimated: INITIAL_TRACKING,
   target: null,
   eventLog: [],
+  deferredEvents: [],
   outcome: null,
 };
 
@@ -44,25 +52,10 @@ function reduceInput(state: EngineState, input: EngineInput, context: EngineCont
 }
 
 function reduceFix(state: EngineState, rawFix: Fix, context: EngineContext): EngineUpdate {
-  const filter = filterFix(state.filter, rawFix, state.timeMs);
-  const fix = getLastFix(filter);
-  if (!fix || fix === getLastFix(state.filter)) return { state: { ...state, filter }, events: [] };
-
-  const step = { previousFix: filter.previousFix ?? fix, fix };
-  const resolved = resolveTracking(state.confirmed, state.estimated, step, context);
-  const { tracking } = resolved;
-  const events = [
-    ...abandonDisprovedRuns(state.eventLog, resolved, fix.timeMs),
-    ...resolved.events,
-  ];
-  // A fix is often slightly older than the last tick, and the elapsed time must not step back.
-  const timeMs = isGap(fix.timeMs, state.timeMs) ? fix.timeMs : Math.max(fix.timeMs, state.timeMs);
-  const update = applyTracking(state, { tracking, events }, timeMs, context);
-  const eventLog = removeEndedRuns(update.state.eventLog, events);
-  return {
-    state: { ...update.state, timeMs, filter, confirmed: tracking, eventLog },
-    events: update.events,
-  };
+  const { filter, step } = filterFix(state.filter, rawFix, state.timeMs);
+  return step
+    ? applyFixStep({ ...state, filter }, step, context)
+    : { state: { ...state, filter }, events: [] };
 }
 
 /** Extrapolates in whole seconds from the last fix, so that one late tick equals many. */
@@ -72,8 +65,8 @@ function reduceTick(state: EngineState, timeMs: number, context: EngineContext):
 
   let nextState = { ...state, timeMs };
   const events: RunEvent[] = [];
-  const lastFix = getLastFix(state.filter);
-  if (!lastFix) return { state: nextState, events };
+  const lastFix = state.filter.accepted?.lastFix;
+  if (!lastFix || isAwaitingSecondFix(state.filter)) return { state: nextState, events };
 
   const firstSecond = Math.floor(calculateDurationS(lastFix.timeMs, state.timeMs)) + 1;
   const fixAgeS = calculateDurationS(lastFix.timeMs, timeMs);
@@ -82,8 +75,10 @@ function reduceTick(state: EngineState, timeMs: number, context: EngineContext):
     const stepTimeMs = lastFix.timeMs + second * MS_PER_S;
     const extrapolated = extrapolateTracking(nextState.estimated, lastFix, stepTimeMs, context);
     const update = applyTracking(nextState, extrapolated, stepTimeMs, context);
-    nextState = update.state;
-    events.push(...update.events);
+    const candidates = [...nextState.deferredEvents, ...update.events];
+    const dueCount = countDueEvents(candidates, stepTimeMs);
+    events.push(...candidates.slice(0, dueCount));
+    nextState = { ...update.state, deferredEvents: candidates.slice(dueCount) };
   }
   return { state: nextState, events };
 }
@@ -100,12 +95,13 @@ function reduceInterrupt(
   const filter = { ...INITIAL_FIX_FILTER, clockOffsetMs: state.filter.clockOffsetMs };
   return {
     state: { ...INITIAL_ENGINE_STATE, timeMs, filter, outcome: update.state.outcome },
-    events: update.events,
+    events: [...state.deferredEvents, ...update.events],
   };
 }
 
 /** Marks an event that was detected late, and converts its time to the receiver's clock. */
 function finalizeEvent(event: RunEvent, { timeMs, filter }: EngineState): RunEvent {
-  const isStale = calculateDurationS(event.timeMs, timeMs) > ENGINE_CONFIG.display.staleEventS;
+  const isStale =
+    event.isStale || calculateDurationS(event.timeMs, timeMs) > ENGINE_CONFIG.display.staleEventS;
   return { ...event, isStale, timeMs: event.timeMs + filter.clockOffsetMs };
 }

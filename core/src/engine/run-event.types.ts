@@ -6,7 +6,7 @@ export type RunEvent = {
   section: Section;
   /** When it happened, on the receiver's clock. A gantry crossing is interpolated. */
   timeMs: number;
-  /** True when it was detected too late to be announced. */
+  /** True when it was detected too late, or extrapolated too far, to be announced. */
   isStale: boolean;
 } & (
   | { type: 'entered'; limitKmh: number }

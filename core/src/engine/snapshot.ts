@@ -4,7 +4,6 @@ import { calculateEffectiveLimit } from '../figures/effective-limit';
 import { measureProgress, measureRun } from '../figures/run-measurement';
 import { getDisplayedTargetKmh, updateTarget } from '../figures/target';
 import { calculateDurationS, convertMpsToKmh } from '../figures/units';
-import { getLastFix } from '../fixes/fix-filter';
 import { extrapolateDistanceM, getGpsStatus } from '../fixes/gps-gap';
 import { getTravelSpeedMps, isAboveEntrySpeed } from '../fixes/motion';
 import type { TimedRun } from '../runs/run.types';
@@ -41,7 +40,7 @@ export function selectClockOffsetMs(state: EngineState): number {
 }
 
 function selectReceiverFigures({ filter, timeMs }: EngineState): ReceiverFigures {
-  const lastFix = getLastFix(filter);
+  const lastFix = filter.accepted?.lastFix;
   const gpsStatus = getGpsStatus(lastFix, timeMs);
   if (!lastFix || lastFix.speedMps === null || gpsStatus === 'lost') {
     return { gpsStatus, currentSpeedKmh: null };
@@ -71,7 +70,7 @@ function selectOutcome({ outcome, timeMs }: EngineState): EndEvent | null {
 
 function selectUpcoming(state: EngineState, context: EngineContext): UpcomingSection | null {
   const { run, upcoming } = state.estimated;
-  const lastFix = getLastFix(state.filter);
+  const lastFix = state.filter.accepted?.lastFix;
   if (!lastFix) return null;
   // In a queue past the start gantry, the section stays 0 m ahead until its run begins.
   const isQueued = run?.state === 'pending' && !isAboveEntrySpeed(lastFix);

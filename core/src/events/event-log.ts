@@ -1,10 +1,11 @@
 import type { RunEvent } from '../engine/run-event.types';
 import type { AbandonReason } from '../engine/snapshot.types';
+import type { Run, Tracking } from '../runs/run.types';
 import type { TrackingUpdate } from '../runs/tracking';
 import { createAbandonedEvent } from './run-events';
 
 /**
- * The emitted events of every run that no fix has ended yet. A gantry can be crossed twice, by
+ * The events of the current run and of the recent ones. A gantry can be crossed twice, by
  * extrapolation and then by a fix, and the log keeps the second crossing from being emitted.
  */
 export type EventLog = readonly RunEvent[];
@@ -37,23 +38,33 @@ export function abandonLoggedRuns(
     .map(({ section }) => createAbandonedEvent(section, reason, timeMs));
 }
 
-/** Returns an `abandoned` event for every extrapolated run that the vehicle has turned away from. */
+/** Returns an `abandoned` event for every logged run that the vehicle is neither in nor before. */
 export function abandonDisprovedRuns(
   log: EventLog,
+  previousRun: Run | null,
   { tracking, events }: TrackingUpdate,
   timeMs: number,
 ): RunEvent[] {
-  const sectionId = (tracking.run ?? tracking.upcoming)?.geometry.section.id;
-  if (tracking.run?.state === 'joined' || hasSection(log, sectionId)) return [];
+  // A section that was already joined precedes the runs that were extrapolated from it.
+  const isLogValid =
+    tracking.run?.state === 'joined'
+      ? previousRun?.state === 'joined'
+      : hasSection(log, getTrackedSectionId(tracking));
+  if (isLogValid) return [];
   return abandonLoggedRuns(log, 'offRoute', timeMs).filter(
     ({ section }) => !hasSection(events, section.id),
   );
 }
 
-/** Removes the runs that `events` end, so that their sections can be driven again. */
-export function removeEndedRuns(log: EventLog, events: readonly RunEvent[]): EventLog {
-  const endEvents = events.filter(isEndEvent);
+/** Removes the ended runs, so that their sections can be driven again, unless one is tracked. */
+export function removeEndedRuns(log: EventLog, tracking: Tracking): EventLog {
+  const endEvents = log.filter(isEndEvent);
+  if (hasSection(endEvents, getTrackedSectionId(tracking))) return log;
   return log.filter(({ section }) => !hasSection(endEvents, section.id));
+}
+
+function getTrackedSectionId({ run, upcoming }: Tracking): string | undefined {
+  return (run ?? upcoming)?.geometry.section.id;
 }
 
 function hasSection(events: readonly RunEvent[], sectionId: string | undefined): boolean {

@@ -17,6 +17,7 @@ export function createEnteredEvent(entry: Crossing, context: EngineContext): Run
   return { type: 'entered', section, timeMs: entry.timeMs, isStale: false, limitKmh };
 }
 
+/** A run with an impossible average is abandoned instead. */
 export function createExitedEvent(
   entry: Crossing,
   exit: Crossing,
@@ -26,6 +27,7 @@ export function createExitedEvent(
   const limit = calculateEffectiveLimit(section.limitKmh, context.profile);
   const elapsedS = calculateDurationS(entry.timeMs, exit.timeMs);
   const average = calculateAverage(section.lengthM, elapsedS, limit.limitKmh, context.marginKmh);
+  if (!average) return createAbandonedEvent(section, 'offRoute', exit.timeMs);
   const isEstimated = entry.isEstimated || exit.isEstimated;
   const result = { section, limit, average, elapsedS, isEstimated };
   return { type: 'exited', section, timeMs: exit.timeMs, isStale: false, result };

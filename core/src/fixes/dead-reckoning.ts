@@ -1,7 +1,18 @@
 import { ENGINE_CONFIG } from '../config';
 import { calculateDurationS } from '../figures/units';
 import { calculateDeviationDeg, translatePosition } from '../geometry/planar';
-import type { Fix } from './fix';
+import type { Fix, Position } from './fix';
+
+/** Returns the position at the time of `fix`, from `lastFix` and their mean speed and heading. */
+export function predictPosition(lastFix: Fix, fix: Fix): Position {
+  const lastSpeedMps = lastFix.speedMps ?? 0;
+  const meanSpeedMps = (lastSpeedMps + (fix.speedMps ?? lastSpeedMps)) / 2;
+  const headingDeg = fix.headingDeg ?? lastFix.headingDeg ?? 0;
+  return translatePosition(lastFix, {
+    distanceM: meanSpeedMps * calculateDurationS(lastFix.timeMs, fix.timeMs),
+    bearingDeg: headingDeg + calculateDeviationDeg(lastFix.headingDeg, headingDeg) / 2,
+  });
+}
 
 /**
  * Accuracy collapses within seconds at a tunnel's entrance, and the last of those fixes positions
@@ -15,10 +26,7 @@ export function blendWithDeadReckoning(lastFix: Fix, fix: Fix): Fix {
   const accuracyM = lastFix.accuracyM + ENGINE_CONFIG.motion.deadReckoningErrorMps * durationS;
   if (fix.accuracyM <= accuracyM) return fix;
 
-  const predicted = translatePosition(lastFix, {
-    distanceM: ((lastFix.speedMps + fix.speedMps) / 2) * durationS,
-    bearingDeg: fix.headingDeg + calculateDeviationDeg(lastFix.headingDeg, fix.headingDeg) / 2,
-  });
+  const predicted = predictPosition(lastFix, fix);
   const fixWeight = accuracyM ** 2 / (accuracyM ** 2 + fix.accuracyM ** 2);
   return {
     ...fix,

@@ -11,8 +11,8 @@ import type { Fix } from './fix';
 import { isGap } from './gps-gap';
 import { isAboveEntrySpeed } from './motion';
 
-const { defaultAccuracyM, positionToleranceM, maxSpeedMps, maxAccelerationMps2, maxTurnDeg } =
-  ENGINE_CONFIG.fix;
+const { defaultAccuracyM, positionToleranceM, maxAccelerationMps2, maxTurnDeg } = ENGINE_CONFIG.fix;
+const { maxSpeedMps, cruiseSpeedMps, speedMarginMps, maxExpectedSpeedRatio } = ENGINE_CONFIG.fix;
 
 /** Returns the distance between two fixes that position error alone can explain. */
 export function calculateNoiseToleranceM(from: Fix, to: Fix): number {
@@ -21,13 +21,17 @@ export function calculateNoiseToleranceM(from: Fix, to: Fix): number {
   );
 }
 
-/** Returns the longest distance that any vehicle can cover between two fixes. */
+/** Returns the longest distance that the vehicle can have covered between two fixes. */
 export function calculateMaxTravelM(from: Fix, to: Fix): number {
   const durationS = calculateDurationS(from.timeMs, to.timeMs);
-  return maxSpeedMps * durationS + calculateNoiseToleranceM(from, to);
+  const speedMps = Math.max(from.speedMps ?? maxSpeedMps, to.speedMps ?? 0, cruiseSpeedMps);
+  return (
+    Math.min(speedMps + speedMarginMps, maxSpeedMps) * durationS +
+    calculateNoiseToleranceM(from, to)
+  );
 }
 
-/** True when `to` is later than `from` and within reach of it, whatever the reported speeds. */
+/** True when `to` is later than `from` and within reach of it. */
 export function isPossibleStep(from: Fix, to: Fix): boolean {
   return (
     to.timeMs > from.timeMs &&
@@ -35,15 +39,23 @@ export function isPossibleStep(from: Fix, to: Fix): boolean {
   );
 }
 
-/** True when the step is possible and also agrees with the vehicle's speed and heading. */
+/** True when the mean speed between two fixes is well above the speeds of both. */
+export function isFartherThanExpected(from: Fix, to: Fix): boolean {
+  const speedMps = Math.max(from.speedMps ?? maxSpeedMps, to.speedMps ?? 0) * maxExpectedSpeedRatio;
+  const expectedM = speedMps * calculateDurationS(from.timeMs, to.timeMs);
+  return measureDisplacement(from, to).distanceM > expectedM + calculateNoiseToleranceM(from, to);
+}
+
+/** True when the step is possible, has no gap, and agrees with the vehicle's speed and heading. */
 export function isPlausibleStep(from: Fix, to: Fix): boolean {
-  if (!isPossibleStep(from, to)) return false;
-  if (from.speedMps === null || isGap(from.timeMs, to.timeMs)) return true;
+  if (!isPossibleStep(from, to) || isGap(from.timeMs, to.timeMs)) return false;
+  if (from.speedMps === null) return true;
 
   const step = measureDisplacement(from, to);
   const durationS = calculateDurationS(from.timeMs, to.timeMs);
-  const toleranceM =
-    calculateNoiseToleranceM(from, to) + (maxAccelerationMps2 * durationS * durationS) / 2;
+  // With both speeds known, only an acceleration that is then reversed is unaccounted for.
+  const accelerationM = (maxAccelerationMps2 * durationS ** 2) / (to.speedMps === null ? 2 : 4);
+  const toleranceM = calculateNoiseToleranceM(from, to) + accelerationM;
   const endSpeedMps = to.speedMps ?? from.speedMps;
   return (
     step.distanceM >= Math.min(from.speedMps, endSpeedMps) * durationS - toleranceM &&

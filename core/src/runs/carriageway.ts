@@ -1,9 +1,9 @@
 import { ENGINE_CONFIG } from '../config';
 import { calculateDurationS } from '../figures/units';
 import type { Fix } from '../fixes/fix';
+import type { FixStep } from '../fixes/fix-filter';
 import { getTravelSpeedMps, isAboveEntrySpeed } from '../fixes/motion';
 import { calculateDeviationDeg } from '../geometry/planar';
-import type { FixStep } from './leg';
 import type { Carriageway, Run } from './run.types';
 
 const { carriagewayTimeoutS, meanHeadingDistanceM } = ENGINE_CONFIG.upcoming;

@@ -42,9 +42,13 @@ function extrapolateExit(
   const { end: pose, section: knownSection } = run.geometry;
   const next = findUpcoming({ pose, timeMs: lastFix.timeMs, knownSection, index: context.index });
   const upcoming = next && { ...next, distanceM: endM + next.distanceM };
+  const isStale = endM / run.geometry.pathLengthM > ENGINE_CONFIG.gap.maxExtrapolatedFraction;
   return {
     tracking: { ...tracking, run: null, upcoming },
-    events: run.state === 'inSection' ? [createExitedEvent(run.entry, exit, context)] : [],
+    events:
+      run.state === 'inSection'
+        ? [{ ...createExitedEvent(run.entry, exit, context), isStale }]
+        : [],
   };
 }
 

@@ -2,7 +2,7 @@
 // it. The rule is the same for fixes one second apart and for the two ends of a long tunnel.
 import { ENGINE_CONFIG } from '../config';
 import { calculateDurationS } from '../figures/units';
-import type { Fix } from '../fixes/fix';
+import type { FixStep } from '../fixes/fix-filter';
 import { isAboveEntrySpeed } from '../fixes/motion';
 import { calculateMaxTravelM } from '../fixes/plausibility';
 import { estimateRoadOffsetM, isBeforeGantry } from '../geometry/gantry';
@@ -23,12 +23,6 @@ const { maxEntryGapS, maxDetourRatio } = ENGINE_CONFIG.gap;
 const { oppositeAngleDeg } = ENGINE_CONFIG.run;
 
 type GantryType = 'start' | 'end';
-
-/** Two consecutive accepted fixes. For a first fix, both are the same. */
-export interface FixStep {
-  previousFix: Fix;
-  fix: Fix;
-}
 
 /** The road driven up to a fix. Distances are measured from the start of the leg. */
 export interface Leg {

@@ -16,7 +16,9 @@ export function isCrossingRoad(start: Gantry, previousFix: Fix, fix: Fix): boole
     isAboveEntrySpeed(fix) &&
     !isGap(previousFix.timeMs, fix.timeMs) &&
     !isWithinAngle(previousFix.headingDeg, start.headingDeg, maxEntryAngleDeg) &&
-    !isWithinAngle(fix.headingDeg, start.headingDeg, maxEntryAngleDeg)
+    // A road that turns into the path after the gantry did not lead through it.
+    (!isWithinAngle(fix.headingDeg, start.headingDeg, maxEntryAngleDeg) ||
+      measureGantryOffset(start, previousFix).alongM > 0)
   );
 }
 

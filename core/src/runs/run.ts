@@ -4,19 +4,20 @@ import type { RunEvent } from '../engine/run-event.types';
 import { createAbandonedEvent, createEnteredEvent, createExitedEvent } from '../events/run-events';
 import { calculateDurationS } from '../figures/units';
 import type { Fix } from '../fixes/fix';
+import type { FixStep } from '../fixes/fix-filter';
 import { isGap } from '../fixes/gps-gap';
 import { PATH_START, type Projection } from '../geometry/projection';
 import { advanceAnchor, createAnchor } from './anchor';
 import { interpolateCrossingTimeMs } from './crossing-time';
 import { findJoinedRun } from './join';
-import { traceLegFromRoad, traceLegFromRun, type FixStep, type Leg } from './leg';
+import { traceLegFromRoad, traceLegFromRun, type Leg } from './leg';
 import { isDrivingAlongPath } from './route-match';
 import type { Crossing, Run } from './run.types';
 
 const { maxEntryAngleDeg, offRouteTimeoutS } = ENGINE_CONFIG.run;
 const { radiusM } = ENGINE_CONFIG.gantry;
 
-export interface RunUpdate {
+interface RunUpdate {
   run: Run | null;
   events: RunEvent[];
 }

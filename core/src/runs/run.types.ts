@@ -57,6 +57,13 @@ export interface Tracking {
   run: Run | null;
   upcoming: Upcoming | null;
   carriageway: Carriageway;
-  /** The last fix that was shortly before a start gantry and in line with it. */
-  approachFix: Fix | null;
+}
+
+export interface TrackingHistory {
+  /** The tracking before the last gap, which is restored if the fixes after it were outliers. */
+  checkpoint: Tracking;
+  /** The tracking at the last accepted fix. Ticks never change it. */
+  confirmed: Tracking;
+  /** `confirmed`, extrapolated to the engine's time. This is what the driver sees. */
+  estimated: Tracking;
 }

@@ -1,22 +1,20 @@
 import { ENGINE_CONFIG } from '../config';
 import type { EngineContext } from '../engine/engine.types';
 import type { RunEvent } from '../engine/run-event.types';
-import { calculateDurationS } from '../figures/units';
+import { calculateDurationS, convertMpsToKmh } from '../figures/units';
+import { predictPosition } from '../fixes/dead-reckoning';
 import type { Fix } from '../fixes/fix';
-import { isAlignedWithGantry } from '../geometry/gantry';
+import type { FixStep } from '../fixes/fix-filter';
+import { measureDisplacement } from '../geometry/planar';
 import { UNKNOWN_CARRIAGEWAY, updateCarriageway } from './carriageway';
-import type { FixStep } from './leg';
-import { advanceRun, type RunUpdate } from './run';
-import type { Tracking, Upcoming } from './run.types';
+import { advanceRun } from './run';
+import type { Run, Tracking, TrackingHistory, Upcoming } from './run.types';
 import { updateUpcoming } from './upcoming';
-
-const { finalApproachM, finalApproachTimeoutS } = ENGINE_CONFIG.run;
 
 export const INITIAL_TRACKING: Tracking = {
   run: null,
   upcoming: null,
   carriageway: UNKNOWN_CARRIAGEWAY,
-  approachFix: null,
 };
 
 export interface TrackingUpdate {
@@ -25,26 +23,53 @@ export interface TrackingUpdate {
 }
 
 /**
- * Applies an accepted fix to `confirmed`, the tracking at the previous fix, so that measured
- * crossings replace those that were extrapolated into `estimated` since then.
+ * Applies an accepted fix to the tracking at the previous fix, so that measured
+ * crossings replace those that were extrapolated since then.
  */
 export function resolveTracking(
-  confirmed: Tracking,
-  estimated: Tracking,
+  history: TrackingHistory,
   step: FixStep,
   context: EngineContext,
 ): TrackingUpdate {
+  const { estimated } = history;
+  const confirmed = step.isRollback ? history.checkpoint : history.confirmed;
+  if (step.jumpFix) return applyPositionJump(confirmed, step, step.jumpFix, context);
   const update = advanceTracking(confirmed, step, context);
-  if (confirmed.run || !estimated.run) return update;
+  const approached = confirmed.upcoming?.geometry;
+  if (step.isRollback || !approached || approached !== estimated.run?.geometry) return update;
 
   // A fix that is neither before nor in an extrapolated run can be an outlier at a tunnel's exit,
   // so that run gets the off-route timeout like any other.
   const { run, upcoming } = update.tracking;
-  const isUnexplained =
+  const isOffRoute =
     run === null &&
     update.events.length === 0 &&
-    upcoming?.geometry.section.id !== confirmed.upcoming?.geometry.section.id;
-  return isUnexplained ? advanceTracking(estimated, step, context) : update;
+    upcoming?.geometry.section.id !== approached.section.id;
+  return isOffRoute ? advanceTracking(estimated, step, context) : update;
+}
+
+/** The positions on one side of a jump are wrong, so tracking restarts unless the error is small. */
+function applyPositionJump(
+  tracking: Tracking,
+  step: FixStep,
+  jumpFix: Fix,
+  context: EngineContext,
+): TrackingUpdate {
+  const { run } = tracking;
+  const jumpM = measureDisplacement(predictPosition(step.previousFix, jumpFix), jumpFix).distanceM;
+  if (run && isTolerableJump(run, jumpM, step.fix.timeMs)) {
+    // If the fix is off the route, the vehicle has been off it since the jump.
+    const offRouteRun = { ...run, offRouteSinceMs: jumpFix.timeMs };
+    return advanceTracking({ ...tracking, run: offRouteRun }, step, context);
+  }
+  return advanceTracking(INITIAL_TRACKING, { ...step, previousFix: jumpFix }, context);
+}
+
+function isTolerableJump(run: Run, jumpM: number, timeMs: number): boolean {
+  if (jumpM <= ENGINE_CONFIG.run.offRouteDistanceM) return true;
+  if (run.state === 'joined') return false;
+  const averageJumpKmh = convertMpsToKmh(jumpM / calculateDurationS(run.entry.timeMs, timeMs));
+  return averageJumpKmh <= ENGINE_CONFIG.run.maxAverageJumpKmh;
 }
 
 function advanceTracking(
@@ -52,27 +77,12 @@ function advanceTracking(
   step: FixStep,
   context: EngineContext,
 ): TrackingUpdate {
-  const { run, events } = tracking.run
-    ? advanceRun(tracking.run, step, context)
-    : startRun(tracking.approachFix, step, context);
+  const { run, events } = advanceRun(tracking.run, step, context);
   const carriageway = updateCarriageway(tracking.carriageway, run, step);
   const upcoming = run
     ? null
     : updateUpcoming(getApproachedSection(tracking), step.fix, carriageway, context.index);
-  const approachFix = upcoming && isFinalApproach(upcoming) ? step.fix : tracking.approachFix;
-  return { tracking: { run, upcoming, carriageway, approachFix }, events };
-}
-
-/** Position error can lead the fixes around a gantry, so a join is retraced from the approach. */
-function startRun(approachFix: Fix | null, step: FixStep, context: EngineContext): RunUpdate {
-  const update = advanceRun(null, step, context);
-  if (update.run?.state !== 'joined' || !approachFix) return update;
-  const isRecent = calculateDurationS(approachFix.timeMs, step.fix.timeMs) <= finalApproachTimeoutS;
-  return isRecent ? advanceRun(null, { ...step, previousFix: approachFix }, context) : update;
-}
-
-function isFinalApproach({ geometry, pose, distanceM }: Upcoming): boolean {
-  return distanceM <= finalApproachM && isAlignedWithGantry(geometry.start, pose);
+  return { tracking: { run, upcoming, carriageway }, events };
 }
 
 /** A pending run that position noise has undone leaves its section ahead of the vehicle. */

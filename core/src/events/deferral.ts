@@ -1,0 +1,21 @@
+import { ENGINE_CONFIG } from '../config';
+import type { RunEvent } from '../engine/run-event.types';
+import { calculateDurationS } from '../figures/units';
+
+const { maxDeferralS } = ENGINE_CONFIG.gap;
+const { staleEventS } = ENGINE_CONFIG.display;
+
+/**
+ * Returns how many of the extrapolated `events` are emitted at `timeMs`. An exit, and every event
+ * after it, waits for a fix that measures it, unless waiting would lose its announcement.
+ */
+export function countDueEvents(events: readonly RunEvent[], timeMs: number): number {
+  const exitIndex = events.findIndex(({ type }) => type === 'exited');
+  const exit = events[exitIndex];
+  return !exit || isAboutToBecomeStale(exit, timeMs) ? events.length : exitIndex;
+}
+
+function isAboutToBecomeStale(event: RunEvent, timeMs: number): boolean {
+  const ageS = calculateDurationS(event.timeMs, timeMs);
+  return !event.isStale && ageS >= maxDeferralS && ageS <= staleEventS;
+}
