@@ -56,7 +56,7 @@ export const ENGINE_CONFIG = {
   },
   gantry: {
     radiusM: 60,
-    /** Absorbs the rounding of coordinates. */
+    /** Tolerance for the rounding of coordinates. */
     toleranceM: 0.5,
     /** A section may start this far before the end of the preceding one. */
     maxOverlapM: 300,

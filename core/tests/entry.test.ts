@@ -120,6 +120,16 @@ describe('there is no entry', () => {
     expect(runFixes(fixes, { sections }).events).toEqual([]);
   });
 
+  test('from a ramp that turns into the path just past the gantry', () => {
+    const fixes = createFixes(
+      { northM: -50, eastM: -173 },
+      { speedKmh: 72, durationS: 10, headingDeg: 60 },
+      { speedKmh: 72, durationS: 10 },
+    );
+
+    expect(runFixes(fixes).events).toEqual([]);
+  });
+
   test('from a queue on the opposite carriageway, with noise and no speed or heading', () => {
     const fixes = createFixes(
       { northM: 200, eastM: -15 },

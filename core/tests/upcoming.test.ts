@@ -97,6 +97,12 @@ test('a section at which the apex of a sharp bend points is not shown', () => {
   expect(listUpcomingIds(fixes, sections)).toEqual([null]);
 });
 
+test('a section is not shown from a road that crosses it at 50 degrees', () => {
+  const fixes = createFixes({ northM: -380, eastM: -383 }, { ...CRUISE, headingDeg: 50 });
+
+  expect(listUpcomingIds(fixes.slice(9))).toEqual([null]);
+});
+
 describe('after a section', () => {
   const drivenSection = createSection({ endM: 400 });
 

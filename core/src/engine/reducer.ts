@@ -53,9 +53,8 @@ function reduceInput(state: EngineState, input: EngineInput, context: EngineCont
 
 function reduceFix(state: EngineState, rawFix: Fix, context: EngineContext): EngineUpdate {
   const { filter, step } = filterFix(state.filter, rawFix, state.timeMs);
-  return step
-    ? applyFixStep({ ...state, filter }, step, context)
-    : { state: { ...state, filter }, events: [] };
+  const nextState = { ...state, filter };
+  return step ? applyFixStep(nextState, step, context) : { state: nextState, events: [] };
 }
 
 /** Extrapolates in whole seconds from the last fix, so that one late tick equals many. */

@@ -41,7 +41,7 @@ export function measureRun(run: TimedRun, timeMs: number, context: EngineContext
 }
 
 /**
- * Time stops wherever distance does, so that the average never sinks: off the route, at the
+ * Time stops wherever distance does, so that the average does not fall: off the route, at the
  * extrapolation limit, and at the end gantry.
  */
 function limitFigureTimeMs({ geometry, anchor, offRouteSinceMs }: Run, timeMs: number): number {

@@ -15,7 +15,7 @@ export function predictPosition(lastFix: Fix, fix: Fix): Position {
 }
 
 /**
- * Accuracy collapses within seconds at a tunnel's entrance, and the last of those fixes positions
+ * Accuracy degrades within seconds at a tunnel's entrance, and the last of those fixes positions
  * the whole gap. A fix that is less accurate than dead reckoning from `lastFix` is therefore
  * averaged with it, each weighted by its inverse variance. Any other fix is returned unchanged.
  */

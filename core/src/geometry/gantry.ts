@@ -35,6 +35,11 @@ export function calculateCurveAllowanceM(distanceM: number): number {
   return (distanceM * distanceM) / (2 * minCurveRadiusM);
 }
 
+/** Returns how far a motorway can turn between `position` and `gantry`. */
+export function calculateMaxTurnDeg(position: Position, gantry: Gantry): number {
+  return measureDisplacement(position, gantry).distanceM / minCurveRadiusM / RADIANS_PER_DEGREE;
+}
+
 /** True when a motorway can lead from `position`, at most `maxAlongM` past `gantry`, through it. */
 export function isBeforeGantry(gantry: Gantry, position: Position, maxAlongM: number): boolean {
   const { alongM, lateralM } = measureGantryOffset(gantry, position);

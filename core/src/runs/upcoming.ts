@@ -1,7 +1,12 @@
 import { ENGINE_CONFIG } from '../config';
 import { calculateDurationS } from '../figures/units';
 import type { Fix } from '../fixes/fix';
-import { estimateRoadOffsetM, isBeforeGantry, type Gantry } from '../geometry/gantry';
+import {
+  calculateMaxTurnDeg,
+  estimateRoadOffsetM,
+  isBeforeGantry,
+  type Gantry,
+} from '../geometry/gantry';
 import {
   isWithinAngle,
   measureDisplacement,
@@ -79,7 +84,12 @@ function isLeadingToGantry(pose: Pose, gantry: Gantry, maxAngleDeg: number): boo
   return (
     isWithinAngle(pose.headingDeg, bearingDeg, maxAngleDeg) &&
     isWithinAngle(gantry.headingDeg, bearingDeg, maxAngleDeg) &&
-    isBeforeGantry(gantry, pose, toleranceM)
+    isBeforeGantry(gantry, pose, toleranceM) &&
+    isWithinAngle(
+      pose.headingDeg,
+      gantry.headingDeg,
+      Math.max(maxAngleDeg, calculateMaxTurnDeg(pose, gantry)),
+    )
   );
 }
 
