@@ -17,6 +17,11 @@ const MAX_TICK_COUNT_PER_GAP = 6 * 3600;
 const MAX_REORDERING_MS = 60_000;
 const LOOKAHEAD_FIX_COUNT = 5;
 
+export interface DeliveredFix extends Fix {
+  /** When the app receives the fix, if that is later than `timeMs`. */
+  deliveryTimeMs?: number;
+}
+
 export interface TimedSnapshot {
   timeMs: number;
   snapshot: DriveSnapshot;
@@ -29,7 +34,7 @@ export interface Replay {
   snapshots: TimedSnapshot[];
 }
 
-export function replayFixes(fixes: readonly Fix[], context: EngineContext): Replay {
+export function replayFixes(fixes: readonly DeliveredFix[], context: EngineContext): Replay {
   const replay: Replay = { events: [], snapshots: [] };
   for (const record of generateReplayRecords(fixes, context)) {
     if (record.type === 'snapshot') replay.snapshots.push(record);
@@ -40,10 +45,10 @@ export function replayFixes(fixes: readonly Fix[], context: EngineContext): Repl
 
 /**
  * Passes `fixes` to a new engine in the given order, and yields events as they are detected. Each
- * second from the first fix gets a tick and a snapshot, after the fixes up to that time.
+ * second from the first fix gets a tick and a snapshot, after the fixes delivered by then.
  */
 export function* generateReplayRecords(
-  fixes: readonly Fix[],
+  fixes: readonly DeliveredFix[],
   context: EngineContext,
 ): Generator<ReplayRecord> {
   let state = INITIAL_ENGINE_STATE;
@@ -73,7 +78,8 @@ export function* generateReplayRecords(
     if (hasValidTimestamp(fix, nextFixes, lastFixTimeMs)) {
       if (tickTimeMs === -Infinity) tickTimeMs = fix.timeMs;
       lastFixTimeMs = Math.max(lastFixTimeMs, fix.timeMs);
-      yield* generateTicks(Math.ceil((fix.timeMs - tickTimeMs) / MS_PER_S));
+      const deliveryTimeMs = fix.deliveryTimeMs ?? fix.timeMs;
+      yield* generateTicks(Math.ceil((deliveryTimeMs - tickTimeMs) / MS_PER_S));
     }
     yield* dispatchInput({ type: 'fix', fix });
   }

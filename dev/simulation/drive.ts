@@ -1,6 +1,6 @@
 import type { Fix, Section } from '@tratta/core';
+import type { DeliveredFix } from '../replay/replay-fixes';
 import { createSectionCourse, getRouteSection, type Course } from './courses';
-import type { DeliveredFix } from './fix-faults';
 import { calculateTrueRuns, convertElapsedToTimeMs, type TrueRun } from './ground-truth';
 import { simulateMotion, type MotionSample, type Slowdown, type SpeedPlan } from './motion';
 import { createRandom, type Random, type Seed } from './random';

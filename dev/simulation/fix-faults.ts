@@ -1,4 +1,5 @@
 import type { Fix } from '@tratta/core';
+import type { DeliveredFix } from '../replay/replay-fixes';
 import { translatePosition } from './geodesy';
 import type { Random } from './random';
 
@@ -11,11 +12,6 @@ const MAX_OUTLIER_DISTANCE_M = 2000;
 const MAX_BATCH_SIZE = 5;
 const DUPLICATE_PROBABILITY = 0.1;
 const REVERSED_BATCH_PROBABILITY = 0.3;
-
-export interface DeliveredFix extends Fix {
-  /** When the app receives the fix, if that is later than `timeMs`. */
-  deliveryTimeMs?: number;
-}
 
 export type FixFault = (fixes: Fix[], random: Random) => DeliveredFix[];
 

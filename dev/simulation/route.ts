@@ -87,8 +87,8 @@ export function getRoutePose(route: Route, distanceM: number, laneOffsetM = 0): 
     getPolylinePosition(route, distanceM - HEADING_HALF_CHORD_M),
     getPolylinePosition(route, distanceM + HEADING_HALF_CHORD_M),
   );
-  const centre = getPolylinePosition(route, distanceM);
-  const { lat, lon } = translatePosition(centre, headingDeg + 90, laneOffsetM);
+  const center = getPolylinePosition(route, distanceM);
+  const { lat, lon } = translatePosition(center, headingDeg + 90, laneOffsetM);
   return { lat, lon, headingDeg };
 }
 

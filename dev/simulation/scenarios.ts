@@ -37,8 +37,8 @@ const RAMP_SPEED = { minKmh: 60, maxKmh: 90 };
 function createMiddleTunnel({ gantries, random }: ScenarioContext): Interval {
   const maxLengthM = Math.min(2000, 0.6 * (gantries.endM - gantries.startM));
   const lengthM = random.sampleUniform(maxLengthM / 4, maxLengthM);
-  const centreM = interpolateInterval(gantries, random.sampleUniform(0.4, 0.6));
-  return { startM: centreM - lengthM / 2, endM: centreM + lengthM / 2 };
+  const centerM = interpolateInterval(gantries, random.sampleUniform(0.4, 0.6));
+  return { startM: centerM - lengthM / 2, endM: centerM + lengthM / 2 };
 }
 
 function createStandstill({ gantries, random }: ScenarioContext): Slowdown {

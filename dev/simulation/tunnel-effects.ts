@@ -1,4 +1,4 @@
-import type { Fix } from '@tratta/core';
+import { MS_PER_S, type Fix } from '@tratta/core';
 import { applyOffset, type Offset } from './geodesy';
 import type { Random } from './random';
 
@@ -66,7 +66,7 @@ export function createTunnelEffects(random: Random): (fix: Fix, isInTunnel: bool
     if (isInTunnel !== transition.isInTunnel) {
       transition = sampleTransition(random, fix.timeMs, isInTunnel);
     }
-    const elapsedS = (fix.timeMs - transition.timeMs) / 1000;
+    const elapsedS = (fix.timeMs - transition.timeMs) / MS_PER_S;
     return isInTunnel
       ? applyFade(fix, transition, elapsedS)
       : applyRecovery(fix, transition, elapsedS);

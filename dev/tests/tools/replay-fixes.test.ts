@@ -41,6 +41,20 @@ test('the ticks follow a clock that was set back', () => {
   expect(snapshots.at(-1).timeMs).toBe(400_000 - 3_600_000);
 });
 
+test('ticks run ahead of a fix that is delivered late', () => {
+  const fixes = changeFixes(createSteadyFixes(36), 34, 36, () => ({ deliveryTimeMs: 36_000 }));
+
+  const { snapshots } = replayFixes(fixes, context);
+
+  expect(snapshots.findIndex(({ snapshot }) => snapshot.state === 'inSection')).toBe(36);
+});
+
+test('an exit that still waits for a fix is emitted when the trace ends', () => {
+  const fixes = changeFixes(createSteadyFixes(380), 350, 380, () => ({ accuracyM: 500 }));
+
+  expect(replayFixes(fixes, context).events.at(-1).type).toBe('exited');
+});
+
 test('no fixes give an empty replay', () => {
   expect(replayFixes([], context)).toEqual({ events: [], snapshots: [] });
 });

@@ -57,9 +57,9 @@ describe('createRoute', () => {
 });
 
 test('getRoutePose displaces the position by laneOffsetM', () => {
-  const centre = getRoutePose(milanToRome, 5000);
+  const center = getRoutePose(milanToRome, 5000);
 
-  expect(calculateDistanceM(centre, getRoutePose(milanToRome, 5000, 4))).toBeCloseTo(4, 3);
+  expect(calculateDistanceM(center, getRoutePose(milanToRome, 5000, 4))).toBeCloseTo(4, 3);
 });
 
 describe('section lists', () => {
