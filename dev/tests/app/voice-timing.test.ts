@@ -14,13 +14,13 @@ test.each([
   expect(services.speech.getSpokenTexts()).toEqual([]);
 });
 
-test('an exit that is extrapolated across a suspension is not announced', async () => {
+test('an entry that is extrapolated across a suspension is not announced', async () => {
   const app = await launchOnboardedApp({ locationAccess: { permission: 'whileInUse' } });
-  app.vehicle.driveTo(8300, 120);
+  app.vehicle.driveTo(-400, 120);
   await setForeground(app, false);
-  app.vehicle.driveFor(62, 5);
+  app.vehicle.driveFor(20, 5);
 
   await setForeground(app, true);
 
-  expect(app.services.speech.getSpokenTexts().at(-1)).toBe('Halfway, average 120');
+  expect(app.services.speech.getSpokenTexts()).toEqual([]);
 });
