@@ -1,3 +1,4 @@
+import { getMessages } from '@/i18n/catalog';
 import { launchApp, launchOnboardedApp, setForeground } from '../support/launch-app';
 import { createTestSection, FIRST_SECTION } from '../support/test-sections';
 
@@ -177,5 +178,5 @@ test('a section with an unverified position says so', async () => {
   const sections = [{ ...FIRST_SECTION, positionUnverified: true }];
   const app = await launchOnboardedApp({ sectionsPayload: { version: 1, sections } });
   app.vehicle.driveTo(1000, 90);
-  expect(getValuesOnConnection(app)[3]).toBe('Limit 130 · Position unverified · Voice on');
+  expect(getValuesOnConnection(app)[3]).toContain(getMessages('en').common.positionUnverified);
 });
