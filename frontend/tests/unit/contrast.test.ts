@@ -43,7 +43,7 @@ test('text on road signs and on the HUD has a contrast of 4.5 or more', () => {
     [SIGN_COLORS.black, SIGN_COLORS.white],
     ...createPairs(
       [HUD_COLORS.text],
-      [HUD_COLORS.background, HUD_COLORS.track, HUD_COLORS.progress],
+      [HUD_COLORS.background, HUD_COLORS.track, PALETTES.night.primary],
     ),
     ...Object.values(PALETTES.night.tones).map((tone) => [tone.text, HUD_COLORS.background]),
   ];

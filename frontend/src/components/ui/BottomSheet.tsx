@@ -5,6 +5,7 @@ import { useSheetMotion } from '@/hooks/use-sheet-motion';
 import { useCloseScreen } from '@/navigation/use-close-screen';
 import { usePalette } from '@/theme/theme.context';
 import { RADII, SPACING } from '@/theme/tokens';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 const MAX_SHEET_WIDTH = 580;
 const SHEET_PADDING = 20;
@@ -59,6 +60,7 @@ export function BottomSheet({ header, footer, children }: BottomSheetProps): Rea
         </ScrollView>
         <View style={styles.footer}>{footer}</View>
       </Animated.View>
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -5,14 +5,6 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Divider } from './Divider';
 
-export function GroupTitle({ title }: { title: string }): ReactElement {
-  return (
-    <AppText role="heading" variant="label" isSecondary style={styles.title}>
-      {title}
-    </AppText>
-  );
-}
-
 /** A card with a divider between its children. */
 export function ListGroup({
   title,
@@ -23,7 +15,11 @@ export function ListGroup({
 }): ReactElement {
   return (
     <View>
-      {title !== undefined && <GroupTitle title={title} />}
+      {title !== undefined && (
+        <AppText role="heading" variant="label" isSecondary style={styles.title}>
+          {title}
+        </AppText>
+      )}
       <Card>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={index}>

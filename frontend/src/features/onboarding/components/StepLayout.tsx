@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppMark } from '@/components/ui/AppMark';
 import { AppText } from '@/components/ui/AppText';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { FeatureList } from '@/components/ui/FeatureList';
 import { Screen } from '@/components/ui/Screen';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -37,7 +38,7 @@ export function StepLayout({ step, illustration, title, children }: StepLayoutPr
   const widthStyle = [styles.section, !hasColumns && styles.narrow];
 
   return (
-    <Screen>
+    <Screen key={step}>
       <View style={[widthStyle, styles.header]}>
         <AppMark size={32} />
         <AppText variant="subheading" style={styles.appName}>
@@ -51,7 +52,6 @@ export function StepLayout({ step, illustration, title, children }: StepLayoutPr
         </AppText>
       </View>
       <ScrollView
-        key={step}
         alwaysBounceVertical={false}
         contentContainerStyle={[widthStyle, styles.content, hasColumns && styles.columns]}
       >
@@ -73,6 +73,7 @@ export function StepLayout({ step, illustration, title, children }: StepLayoutPr
         </View>
       </ScrollView>
       <View style={[widthStyle, styles.footer]}>{children}</View>
+      <DoubleTapGuard />
     </Screen>
   );
 }
