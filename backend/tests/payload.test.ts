@@ -1,3 +1,4 @@
+import { calculatePathLengthM } from '@tratta/core';
 import { loadSectionsPayload } from '../src';
 import {
   calculatePosition,
@@ -43,6 +44,13 @@ test.each([
   ['limit_mixed', undefined],
 ])('with the flags "%s", positionUnverified is %s', (flags, expectedValue) => {
   expect(loadSection(createRow({ flags })).positionUnverified).toBe(expectedValue);
+});
+
+test('the real sections with lengthUncertain are those whose lengthM exceeds their path by 3%', () => {
+  const { sections } = loadSectionsPayload();
+  expect(sections.filter((section) => section.lengthUncertain)).toEqual(
+    sections.filter(({ lengthM, path }) => lengthM > 1.03 * calculatePathLengthM(path)),
+  );
 });
 
 test.each([

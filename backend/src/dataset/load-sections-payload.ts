@@ -31,6 +31,8 @@ function createSection(row: CatalogRow, feature: PathFeature): Section {
   const path = convertToSectionPath(feature);
   const [startLat, startLon] = path[0]!;
   const [endLat, endLon] = path.at(-1)!;
+  const pathLengthM = calculatePathLengthM(path);
+  const rangeLengthM = calculateRangeLengthM(row);
   return {
     id: row.id,
     road: row.road,
@@ -42,7 +44,7 @@ function createSection(row: CatalogRow, feature: PathFeature): Section {
     endLat,
     endLon,
     path,
-    lengthM: selectLengthM(calculatePathLengthM(path), calculateRangeLengthM(row)),
+    ...selectLength(pathLengthM, rangeLengthM),
     limitKmh: row.limit_kmh,
     active: row.active,
     updatedAt: row.updated_at,
@@ -51,9 +53,14 @@ function createSection(row: CatalogRow, feature: PathFeature): Section {
 }
 
 /** Prefers `rangeLengthM` when it is clearly longer, so that the average is never underestimated. */
-function selectLengthM(pathLengthM: number, rangeLengthM: number): number {
-  if (rangeLengthM / pathLengthM > MAX_RANGE_TO_PATH_LENGTH_RATIO) return rangeLengthM;
-  return Number(pathLengthM.toFixed(1));
+function selectLength(
+  pathLengthM: number,
+  rangeLengthM: number,
+): Pick<Section, 'lengthM' | 'lengthUncertain'> {
+  if (rangeLengthM / pathLengthM > MAX_RANGE_TO_PATH_LENGTH_RATIO) {
+    return { lengthM: rangeLengthM, lengthUncertain: true };
+  }
+  return { lengthM: Number(pathLengthM.toFixed(1)) };
 }
 
 /** Applies the checks that the app applies to a download. */

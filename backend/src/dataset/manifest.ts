@@ -59,6 +59,7 @@ function summarizeSection(section: Section): SectionSummary {
     active: section.active,
     updatedAt: section.updatedAt,
     positionUnverified: section.positionUnverified ?? false,
+    lengthUncertain: section.lengthUncertain ?? false,
     pathDigest: calculateDigest(section.path),
   };
 }

@@ -37,6 +37,8 @@ const sectionSchema = z.object({
   updatedAt: z.union([z.iso.datetime({ offset: true }), z.iso.date()]),
   /** True when the gantry positions rest on a single source. */
   positionUnverified: z.boolean().optional(),
+  /** True when `lengthM` is longer than `path`, so that the average can read high. */
+  lengthUncertain: z.boolean().optional(),
 });
 
 /** The body of `GET /sections`. Unknown fields are ignored. */

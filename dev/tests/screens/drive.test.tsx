@@ -36,10 +36,13 @@ describe('before a section', () => {
     expect(screen.getByText('Fog')).toBeOnTheScreen();
   });
 
-  test('an unverified position is reported', async () => {
-    const sections = [{ ...FIRST_SECTION, positionUnverified: true }];
+  test.each([
+    ['positionUnverified', 'Gantries unverified'],
+    ['lengthUncertain', 'Average may read high here'],
+  ])('a section with %s shows "%s"', async (field, expectedText) => {
+    const sections = [{ ...FIRST_SECTION, [field]: true }];
     await renderDriveAt(-600, 120, { sectionsPayload: { version: 1, sections } });
-    expect(screen.getByText('Gantries unverified')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });
 

@@ -28,6 +28,9 @@ const en = {
   positionUnverifiedDetail:
     'The gantries may not be where Tratta shows them. Follow the road signs.',
   followSigns: 'Follow the signs',
+  lengthUncertain: 'Average may read high here',
+  lengthUncertainDetail:
+    'The map and the kilometre posts disagree on this length. Tratta uses the longer one.',
   tabs: { Drive: 'Drive', Sections: 'Sections', Settings: 'Settings' },
   /** A direction that is not a compass point is shown as the database gives it. */
   formatDirection: (direction: string): string => EN_DIRECTIONS.get(direction) ?? direction,
@@ -54,6 +57,9 @@ const it: typeof en = {
   positionUnverifiedDetail:
     'I portali potrebbero non essere dove li mostra l’app. Segui la segnaletica.',
   followSigns: 'Segui i cartelli',
+  lengthUncertain: 'Qui la media può risultare più alta',
+  lengthUncertainDetail:
+    'Mappa e chilometriche non concordano sulla lunghezza. L’app usa la maggiore.',
   tabs: { Drive: 'Guida', Sections: 'Tratte', Settings: 'Impostazioni' },
   formatDirection: (direction) => IT_DIRECTIONS.get(direction) ?? direction,
   formatSpokenSpeed: (speedKmh) =>

@@ -52,11 +52,20 @@ function selectGpsNotice(
   return null;
 }
 
-function selectUnverifiedNotice(snapshot: DriveSnapshot, { common }: Messages): NoticeProps | null {
+function selectDataQualityNotice(
+  snapshot: DriveSnapshot,
+  { common }: Messages,
+): NoticeProps | null {
   const section =
     snapshot.state === 'approaching' ? snapshot.upcoming.section : selectCurrentSection(snapshot);
-  return section?.positionUnverified
-    ? { icon: 'help-circle-outline', title: common.positionUnverified, body: common.followSigns }
+  if (section?.positionUnverified)
+    return {
+      icon: 'help-circle-outline',
+      title: common.positionUnverified,
+      body: common.followSigns,
+    };
+  return section?.lengthUncertain
+    ? { icon: 'help-circle-outline', title: common.lengthUncertain }
     : null;
 }
 
@@ -71,9 +80,9 @@ export function useDriveNotices(): NoticeProps[] {
   );
   const runNotice = useSnapshot((snapshot) => selectRunNotice(snapshot, messages));
   const gpsNotice = useSnapshot((snapshot) => selectGpsNotice(snapshot, messages));
-  const unverifiedNotice = useSnapshot((snapshot) => selectUnverifiedNotice(snapshot, messages));
+  const dataQualityNotice = useSnapshot((snapshot) => selectDataQualityNotice(snapshot, messages));
 
-  const notices = [runNotice, gpsNotice, unverifiedNotice].filter((notice) => notice !== null);
+  const notices = [runNotice, gpsNotice, dataQualityNotice].filter((notice) => notice !== null);
   if (status !== 'active') return notices;
 
   if (hasStandstillNotice) {

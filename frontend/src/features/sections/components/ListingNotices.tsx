@@ -35,6 +35,14 @@ export function ListingNotices({ section }: { section: Section | null }): ReactE
           body={common.positionUnverifiedDetail}
         />
       )}
+      {section.lengthUncertain && (
+        <Notice
+          icon="help-circle-outline"
+          tone="amber"
+          title={common.lengthUncertain}
+          body={common.lengthUncertainDetail}
+        />
+      )}
     </>
   );
 }
