@@ -84,8 +84,8 @@ describe('phrases', () => {
     vehicle.driveTo(19_500, 109);
     const expectedTexts = [
       'Inizio tratta, limite 130',
-      'Limite superato, velocità media 144. Non superare 125',
-      'Metà tratta, velocità media 144. Non superare 115',
+      'Limite superato, velocità media 144. Massimo 125',
+      'Metà tratta, velocità media 144. Massimo 115',
       'Fine tratta, velocità media 124',
       'Inizio tratta, limite 110',
       'Velocità media vicina al limite',

@@ -14,7 +14,7 @@ const it: typeof en = {
   closeToLimit: 'Velocità media vicina al limite',
   formatOverLimit: (averageKmh) => `Limite superato, velocità media ${averageKmh}`,
   formatHalfway: (averageKmh) => `Metà tratta, velocità media ${averageKmh}`,
-  formatTarget: (targetKmh) => `Non superare ${targetKmh}`,
+  formatTarget: (targetKmh) => `Massimo ${targetKmh}`,
   reduceSpeed: 'Rallenta in sicurezza',
   formatSectionEnded: (averageKmh) => `Fine tratta, velocità media ${averageKmh}`,
   testPhrase: 'Questa è la voce degli avvisi di Tratta',

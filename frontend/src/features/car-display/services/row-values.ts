@@ -24,9 +24,10 @@ function formatDistance(distanceM: number, language: Language): string {
 }
 
 function formatSectionStatus({ limit, section }: SectionProgress, language: Language): string {
-  const { common } = getMessages(language);
+  const { common, drive } = getMessages(language);
   return joinParts(
     `${common.limit} ${limit.limitKmh}`,
+    limit.reason !== 'section' && drive.limitReasons[limit.reason],
     section.positionUnverified && common.positionUnverified,
   );
 }

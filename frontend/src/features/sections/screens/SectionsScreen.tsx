@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View, type SectionListRenderItemInfo } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
@@ -36,7 +36,7 @@ export function SectionsScreen(): ReactElement {
   const contentStyle = useScrollContentStyle();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<SectionFilter>('all');
-  const { groups, matchCount } = useSectionSearch(query, filter);
+  const { groups, matchCount } = useSectionSearch(useDeferredValue(query), filter);
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -82,6 +82,7 @@ export function SectionsScreen(): ReactElement {
           />
         }
         initialNumToRender={14}
+        windowSize={7}
         stickySectionHeadersEnabled={false}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
