@@ -13,10 +13,10 @@ export const ENGINE_CONFIG = {
     /** A mean speed across a gap that exceeds both fixes' by this ratio needs confirmation. */
     maxExpectedSpeedRatio: 1.25,
     maxAccelerationMps2: 4,
-    /** Largest angle between a fix's heading and the bearing to a next fix that has none. */
-    maxTurnDeg: 60,
     /** A first fix that no other follows within this time can be a cached one. */
     secondFixTimeoutS: 15,
+    /** Longest wait of the events of the first fix after a gap for a second fix. */
+    confirmationTimeoutS: 3,
     /** Rejected fixes that agree with each other for this long are accepted as a jump. */
     positionJumpTimeoutS: 30,
     clockJumpTimeoutS: 4,

@@ -30,7 +30,7 @@ test('the halfway alert carries the average and the target', () => {
 });
 
 test('a midpoint that was passed long before the signal returned is stale', () => {
-  const { events } = runFixes(removeFixes(createSteadyFixes(300), 50, 300));
+  const { events } = runFixes(removeFixes(createSteadyFixes(301), 50, 300));
 
   expect(events.at(-1)).toMatchObject({ type: 'halfway', isStale: true });
 });

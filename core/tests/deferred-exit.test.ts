@@ -6,7 +6,7 @@ function createTunnelFixes({ fromS, toS, speedKmh }) {
   const fixes = createFixes(
     { northM: -300 },
     { speedKmh: 108, durationS: fromS },
-    { speedKmh, durationS: toS - fromS },
+    { speedKmh, durationS: toS - fromS + 1 },
   );
   return removeFixes(fixes, fromS, toS);
 }

@@ -1,4 +1,10 @@
-import { createFixes, createSteadyFixes, displaceFixes, removeFixes } from './support/road';
+import {
+  createFixes,
+  createSteadyFixes,
+  displaceFixes,
+  removeFixes,
+  removeVelocity,
+} from './support/road';
 import { runFixes } from './support/run-engine';
 
 const EXPECTED_RESULTS = [{ average: { exactKmh: expect.closeTo(108, 1) } }];
@@ -64,6 +70,14 @@ describe('an outlier as the first fix after a tunnel', () => {
     expect(runFixes(fixes).results).toMatchObject(EXPECTED_RESULTS);
   });
 
+  test('does not determine the announced average', () => {
+    const fixes = displaceFixes(removeFixes(createSteadyFixes(), 345, 375), 375, 375, {
+      northM: -200,
+    });
+
+    expect(runFixes(fixes).results).toMatchObject(EXPECTED_RESULTS);
+  });
+
   test('does not end the run from beyond the end gantry', () => {
     const fixes = displaceFixes(removeFixes(createSteadyFixes(), 280, 340), 340, 340, {
       northM: 900,
@@ -71,6 +85,16 @@ describe('an outlier as the first fix after a tunnel', () => {
 
     expect(runFixes(fixes).results).toMatchObject(EXPECTED_RESULTS);
   });
+});
+
+test('an abrupt stop with no reported speed is not a burst of outliers', () => {
+  const fixes = createFixes(
+    { northM: -300 },
+    { speedKmh: 108, durationS: 60 },
+    { speedKmh: 0, durationS: 20 },
+  );
+
+  expect(runFixes(removeVelocity(fixes)).snapshot.remainingM).toBeCloseTo(8500, -1.5);
 });
 
 test('a run with an impossible average has no alert and no result', () => {

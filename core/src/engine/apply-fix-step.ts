@@ -13,25 +13,43 @@ export function applyFixStep(
   step: FixStep,
   context: EngineContext,
 ): EngineUpdate {
-  const { previousFix, fix, isRollback } = step;
+  const { fix, isSequenceStart } = step;
   const resolved = resolveTracking(state, step, context);
   const { tracking } = resolved;
-  const eventLog = state.eventLog.filter((event) => !state.deferredEvents.includes(event));
+  const { eventLog, unconfirmedEvents } = discardReplacedEvents(state, step);
   const events = [
     ...abandonDisprovedRuns(eventLog, state.confirmed.run, resolved, fix.timeMs),
     ...resolved.events,
   ];
   // A fix is often slightly older than the last tick, and the elapsed time must not decrease.
   const timeMs = isGap(fix.timeMs, state.timeMs) ? fix.timeMs : Math.max(fix.timeMs, state.timeMs);
-  const isNewGap = !isRollback && isGap(previousFix.timeMs, fix.timeMs);
-  const checkpoint = isNewGap ? state.confirmed : state.checkpoint;
+  const checkpoint = isSequenceStart ? state.confirmed : state.checkpoint;
   const update = applyTracking(
-    { ...state, timeMs, checkpoint, confirmed: tracking, eventLog, deferredEvents: [] },
+    {
+      ...state,
+      timeMs,
+      checkpoint,
+      confirmed: tracking,
+      eventLog,
+      deferredEvents: [],
+      unconfirmedEvents,
+    },
     { tracking, events },
     timeMs,
     context,
   );
   return { state: pruneEventLog(update.state), events: update.events };
+}
+
+function discardReplacedEvents(
+  { eventLog, deferredEvents, unconfirmedEvents }: EngineState,
+  { isRollback }: FixStep,
+): Pick<EngineState, 'eventLog' | 'unconfirmedEvents'> {
+  const replacedEvents = isRollback ? [...deferredEvents, ...unconfirmedEvents] : deferredEvents;
+  return {
+    eventLog: eventLog.filter((event) => !replacedEvents.includes(event)),
+    unconfirmedEvents: isRollback ? [] : unconfirmedEvents,
+  };
 }
 
 function pruneEventLog(state: EngineState): EngineState {

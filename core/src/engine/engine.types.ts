@@ -27,8 +27,10 @@ export interface EngineState extends TrackingHistory {
   filter: FixFilter;
   target: Target | null;
   eventLog: EventLog;
-  /** The events at the end of `eventLog` that have not been emitted yet. */
+  /** Logged but not emitted: an extrapolated exit and the events after it. */
   deferredEvents: readonly RunEvent[];
+  /** Logged but not emitted: the events of the first fix of a sequence. */
+  unconfirmedEvents: readonly RunEvent[];
   /** How the last run ended, and since when that has been shown. */
   outcome: { event: EndEvent; sinceMs: number } | null;
 }

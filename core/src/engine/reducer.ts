@@ -1,5 +1,5 @@
 import { ENGINE_CONFIG } from '../config';
-import { countDueEvents } from '../events/deferral';
+import { countDueEvents, withholdUnconfirmedEvents } from '../events/deferral';
 import { abandonLoggedRuns } from '../events/event-log';
 import { calculateDurationS, MS_PER_S } from '../figures/units';
 import type { Fix } from '../fixes/fix';
@@ -26,6 +26,7 @@ export const INITIAL_ENGINE_STATE: EngineState = {
   target: null,
   eventLog: [],
   deferredEvents: [],
+  unconfirmedEvents: [],
   outcome: null,
 };
 
@@ -35,7 +36,7 @@ export function reduceEngine(
   input: EngineInput,
   context: EngineContext,
 ): EngineUpdate {
-  const update = reduceInput(state, input, context);
+  const update = withholdUnconfirmedEvents(reduceInput(state, input, context));
   const events = update.events.map((event) => finalizeEvent(event, update.state));
   return { state: update.state, events };
 }
@@ -94,7 +95,7 @@ function reduceInterrupt(
   const filter = { ...INITIAL_FIX_FILTER, clockOffsetMs: state.filter.clockOffsetMs };
   return {
     state: { ...INITIAL_ENGINE_STATE, timeMs, filter, outcome: update.state.outcome },
-    events: [...state.deferredEvents, ...update.events],
+    events: [...state.unconfirmedEvents, ...state.deferredEvents, ...update.events],
   };
 }
 

@@ -1,4 +1,5 @@
 import { ENGINE_CONFIG } from '../config';
+import type { EngineUpdate } from '../engine/engine.types';
 import type { RunEvent } from '../engine/run-event.types';
 import { calculateDurationS } from '../figures/units';
 
@@ -13,6 +14,22 @@ export function countDueEvents(events: readonly RunEvent[], timeMs: number): num
   const exitIndex = events.findIndex(({ type }) => type === 'exited');
   const exit = events[exitIndex];
   return !exit || isAboutToBecomeStale(exit, timeMs) ? events.length : exitIndex;
+}
+
+/** The first fix of a sequence can be an outlier, so its events wait briefly for a second fix. */
+export function withholdUnconfirmedEvents(update: EngineUpdate): EngineUpdate {
+  const { state } = update;
+  const events = [...state.unconfirmedEvents, ...update.events];
+  if (events.length === 0) return update;
+  const { accepted } = state.filter;
+  const isUnconfirmed =
+    accepted !== null &&
+    accepted.firstFix === accepted.lastFix &&
+    calculateDurationS(accepted.lastFix.timeMs, state.timeMs) <
+      ENGINE_CONFIG.fix.confirmationTimeoutS;
+  return isUnconfirmed
+    ? { state: { ...state, unconfirmedEvents: events }, events: [] }
+    : { state: { ...state, unconfirmedEvents: [] }, events };
 }
 
 function isAboutToBecomeStale(event: RunEvent, timeMs: number): boolean {

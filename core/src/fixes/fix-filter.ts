@@ -3,18 +3,24 @@ import { calculateDurationS } from '../figures/units';
 import { isAheadOfClock, isLateDelivery, measureClockJumpMs } from './clock-jump';
 import { blendWithDeadReckoning } from './dead-reckoning';
 import type { Fix } from './fix';
-import { appendFix, calculateSequenceDurationS, type FixSequence } from './fix-sequence';
+import {
+  appendFix,
+  calculateSequenceDurationS,
+  appendRejectedFix,
+  isContinuation,
+  type FixSequence,
+} from './fix-sequence';
 import { isGap } from './gps-gap';
-import { isFartherThanExpected, isPlausibleStep, isPossibleStep } from './plausibility';
+import { isPossibleStep } from './plausibility';
 import { sanitizeFix } from './sanitize-fix';
 
 const { secondFixTimeoutS, clockJumpTimeoutS, positionJumpTimeoutS } = ENGINE_CONFIG.fix;
 
 /** Its fixes are on the engine's clock, which stays continuous when the receiver's jumps. */
 export interface FixFilter {
-  /** The accepted fixes since the last gap. */
+  /** The accepted fixes since the last gap or rejected fix. */
   accepted: FixSequence | null;
-  /** The last accepted fix before that gap. */
+  /** The last accepted fix before that sequence. */
   checkpointFix: Fix | null;
   /** The latest fixes, if they contradict `accepted`. */
   rejected: FixSequence | null;
@@ -26,7 +32,9 @@ export interface FixFilter {
 export interface FixStep {
   previousFix: Fix;
   fix: Fix;
-  /** True when the step replaces the fixes accepted since the last gap, which were outliers. */
+  /** True when the step spans a gap or a rejected fix. */
+  isSequenceStart?: boolean;
+  /** True when the step replaces the accepted sequence, which consisted of outliers. */
   isRollback?: boolean;
   /** The first fix after a position jump that the step spans. */
   jumpFix?: Fix;
@@ -53,7 +61,7 @@ export function isAwaitingSecondFix({ accepted, checkpointFix }: FixFilter): boo
 /** `timeMs` is the engine's time. */
 export function filterFix(filter: FixFilter, rawFix: Fix, timeMs: number): FilterUpdate {
   const fix = sanitizeFix({ ...rawFix, timeMs: rawFix.timeMs - filter.clockOffsetMs });
-  const { accepted } = filter;
+  const { accepted, rejected } = filter;
   if (!fix || (accepted && isLateDelivery(accepted.lastFix, fix))) return { filter, step: null };
   if (!accepted) return replaceAccepted(filter, appendFix(null, fix));
 
@@ -65,17 +73,15 @@ export function filterFix(filter: FixFilter, rawFix: Fix, timeMs: number): Filte
       return replaceAccepted({ ...filter, checkpointFix: fix }, appendFix(null, fix));
     }
   }
-  const rejected = appendRejectedFix(filter.rejected, fix);
-  const isAcceptable = isGap(lastFix.timeMs, fix.timeMs)
-    ? isAcceptableAfterGap(lastFix, rejected, filter.rejected)
-    : isPlausibleStep(lastFix, fix);
-  if (isAcceptable && !isAheadOfClock(lastFix, fix, timeMs))
+  const candidate = appendRejectedFix(rejected, lastFix, fix);
+  if (isContinuation(lastFix, candidate, rejected) && !isAheadOfClock(lastFix, fix, timeMs)) {
     return acceptFix(filter, accepted, fix);
+  }
 
-  const clockJumpMs = measureClockJumpMs(lastFix, rejected.firstFix, timeMs);
-  if (clockJumpMs === 0) return resolveContradiction(filter, accepted, rejected);
-  if (calculateSequenceDurationS(rejected) < clockJumpTimeoutS) {
-    return { filter: { ...filter, rejected }, step: null };
+  const clockJumpMs = measureClockJumpMs(lastFix, candidate.firstFix, timeMs);
+  if (clockJumpMs === 0) return resolveContradiction(filter, accepted, candidate);
+  if (calculateSequenceDurationS(candidate) < clockJumpTimeoutS) {
+    return { filter: { ...filter, rejected: candidate }, step: null };
   }
   const clockOffsetMs = filter.clockOffsetMs + clockJumpMs;
   return filterFix({ ...filter, rejected: null, clockOffsetMs }, rawFix, timeMs);
@@ -88,35 +94,16 @@ export function isSuspectTick(filter: FixFilter, tickTimeMs: number, timeMs: num
   return isAheadOfClock(accepted.lastFix, rejected.firstFix, timeMs);
 }
 
-function appendRejectedFix(rejected: FixSequence | null, fix: Fix): FixSequence {
-  return appendFix(rejected && isPlausibleStep(rejected.lastFix, fix) ? rejected : null, fix);
-}
-
-/** `candidate` ends with the new fix, and `rejected` with the rejected fix before it. */
-function isAcceptableAfterGap(
-  lastFix: Fix,
-  candidate: FixSequence,
-  rejected: FixSequence | null,
-): boolean {
-  const { firstFix, lastFix: fix } = candidate;
-  // A sequence that began with no gap was rejected as implausible, and is the cause of the gap.
-  if (!isGap(lastFix.timeMs, firstFix.timeMs) || !isPossibleStep(lastFix, firstFix)) return false;
-  // An outlier far ahead would end the run, so such a fix needs a second one.
-  return (
-    !isFartherThanExpected(lastFix, fix) ||
-    (rejected !== null && isPossibleStep(rejected.lastFix, fix))
-  );
-}
-
 function acceptFix(filter: FixFilter, sequence: FixSequence, fix: Fix): FilterUpdate {
   const previousFix = sequence.lastFix;
   const accepted = appendFix(sequence, blendWithDeadReckoning(previousFix, fix));
-  const changes = isGap(previousFix.timeMs, fix.timeMs)
+  const isSequenceStart = filter.rejected !== null || isGap(previousFix.timeMs, fix.timeMs);
+  const changes = isSequenceStart
     ? { accepted: { ...accepted, firstFix: accepted.lastFix }, checkpointFix: previousFix }
     : { accepted };
   return {
     filter: { ...filter, ...changes, rejected: null },
-    step: { previousFix, fix: accepted.lastFix },
+    step: { previousFix, fix: accepted.lastFix, isSequenceStart },
   };
 }
 
@@ -134,7 +121,9 @@ function resolveContradiction(
       step: { previousFix: accepted.lastFix, fix, jumpFix: firstFix },
     };
   }
-  const isReachable = filter.checkpointFix === null || isPossibleStep(filter.checkpointFix, fix);
+  const { checkpointFix } = filter;
+  const isReachable =
+    checkpointFix === null || isContinuation(checkpointFix, appendFix(null, firstFix), null);
   return isReachable && durationS > calculateSequenceDurationS(accepted)
     ? replaceAccepted(filter, rejected)
     : { filter: { ...filter, rejected }, step: null };

@@ -1,7 +1,9 @@
 import { ENGINE_CONFIG } from '../config';
 import { calculateDurationS } from '../figures/units';
 import type { Fix } from './fix';
+import { isGap } from './gps-gap';
 import { deriveMotion } from './motion';
+import { isFartherThanExpected, isPlausibleStep, isPossibleStep } from './plausibility';
 
 /** Consecutive fixes, each a plausible step from the one before it. */
 export interface FixSequence {
@@ -26,4 +28,29 @@ export function appendFix(sequence: FixSequence | null, fix: Fix): FixSequence {
 
 export function calculateSequenceDurationS({ firstFix, lastFix }: FixSequence): number {
   return calculateDurationS(firstFix.timeMs, lastFix.timeMs);
+}
+
+/** Appends `fix` if it agrees with `rejected`, whose velocity defaults to that of `acceptedFix`. */
+export function appendRejectedFix(
+  rejected: FixSequence | null,
+  acceptedFix: Fix,
+  fix: Fix,
+): FixSequence {
+  const from = rejected && deriveMotion(rejected.lastFix, rejected.lastFix, acceptedFix);
+  return appendFix(from && isPlausibleStep(from, fix) ? rejected : null, fix);
+}
+
+/** True when the last fix of `candidate` can follow `lastFix`. `rejected` precedes that fix. */
+export function isContinuation(
+  lastFix: Fix,
+  candidate: FixSequence,
+  rejected: FixSequence | null,
+): boolean {
+  const { firstFix, lastFix: fix } = candidate;
+  if (!isGap(lastFix.timeMs, fix.timeMs)) return isPlausibleStep(lastFix, fix);
+  // A gap that consists of the candidate's own rejected fixes does not explain its offset.
+  if (!isGap(lastFix.timeMs, firstFix.timeMs)) return false;
+  if (!isPossibleStep(lastFix, firstFix)) return false;
+  // A fix far ahead, or among outliers, needs a second one that agrees with it.
+  return rejected ? isPossibleStep(rejected.lastFix, fix) : !isFartherThanExpected(lastFix, fix);
 }

@@ -11,7 +11,7 @@ import type { Fix } from './fix';
 import { isGap } from './gps-gap';
 import { isAboveEntrySpeed } from './motion';
 
-const { defaultAccuracyM, positionToleranceM, maxAccelerationMps2, maxTurnDeg } = ENGINE_CONFIG.fix;
+const { defaultAccuracyM, positionToleranceM, maxAccelerationMps2 } = ENGINE_CONFIG.fix;
 const { maxSpeedMps, cruiseSpeedMps, speedMarginMps, maxExpectedSpeedRatio } = ENGINE_CONFIG.fix;
 
 /** Returns the distance between two fixes that position error alone can explain. */
@@ -68,7 +68,6 @@ export function isPlausibleStep(from: Fix, to: Fix): boolean {
 function isAlongHeadings(from: Fix, to: Fix, step: Displacement, toleranceM: number): boolean {
   if (from.headingDeg === null || step.distanceM <= toleranceM || !isAboveEntrySpeed(from))
     return true;
-  if (to.headingDeg === null) return isWithinAngle(from.headingDeg, step.bearingDeg, maxTurnDeg);
 
   const halfTurnDeg = calculateDeviationDeg(to.headingDeg, from.headingDeg) / 2;
   const toleranceDeg = Math.asin(toleranceM / step.distanceM) / RADIANS_PER_DEGREE;

@@ -60,7 +60,7 @@ export interface Tracking {
 }
 
 export interface TrackingHistory {
-  /** The tracking before the last gap, which is restored if the fixes after it were outliers. */
+  /** The tracking before the accepted sequence of fixes. A rollback restores it. */
   checkpoint: Tracking;
   /** The tracking at the last accepted fix. Ticks never change it. */
   confirmed: Tracking;

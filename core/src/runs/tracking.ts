@@ -85,7 +85,7 @@ function advanceTracking(
   return { tracking: { run, upcoming, carriageway }, events };
 }
 
-/** A pending run that position noise has undone leaves its section ahead of the vehicle. */
+/** A pending run that position noise has cancelled leaves its section ahead of the vehicle. */
 function getApproachedSection({ run, upcoming }: Tracking): Upcoming | null {
   if (run?.state !== 'pending') return upcoming;
   const { fix } = run.anchor;
