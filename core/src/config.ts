@@ -13,13 +13,16 @@ export const ENGINE_CONFIG = {
     /** A mean speed across a gap that exceeds both fixes' by this ratio needs confirmation. */
     maxExpectedSpeedRatio: 1.25,
     maxAccelerationMps2: 4,
+    /** A step within this multiple of the tolerance can be real, as through a tight S-bend. */
+    marginalToleranceFactor: 2,
     /** A first fix that no other follows within this time can be a cached one. */
     secondFixTimeoutS: 15,
     /** Longest wait of the events of the first fix after a gap for a second fix. */
     confirmationTimeoutS: 3,
     /** Rejected fixes that agree with each other for this long are accepted as a jump. */
     positionJumpTimeoutS: 30,
-    clockJumpTimeoutS: 4,
+    /** The same for a clock jump, and for replacing the first fixes of a drive. */
+    minAgreementS: 4,
     /** A fix this far ahead of the ticks, with no distance to match, has a suspect timestamp. */
     maxClockLeadS: 8,
     /** An older fix indicates a clock change, not a late delivery. */

@@ -97,6 +97,14 @@ test('an abrupt stop with no reported speed is not a burst of outliers', () => {
   expect(runFixes(removeVelocity(fixes)).snapshot.remainingM).toBeCloseTo(8500, -1.5);
 });
 
+test('an S-bend between two fixes 5 s apart is not a burst of outliers', () => {
+  const fixes = displaceFixes(createSteadyFixes(110), 105, 110, { eastM: 70 }).filter(
+    (_, index) => index % 5 === 0,
+  );
+
+  expect(runFixes(fixes).snapshot.gpsStatus).toBe('good');
+});
+
 test('a run with an impossible average has no alert and no result', () => {
   const fixes = createFixes({ northM: -1000 }, { speedKmh: 340, durationS: 130 });
 

@@ -14,7 +14,7 @@ import { isGap } from './gps-gap';
 import { isPossibleStep } from './plausibility';
 import { sanitizeFix } from './sanitize-fix';
 
-const { secondFixTimeoutS, clockJumpTimeoutS, positionJumpTimeoutS } = ENGINE_CONFIG.fix;
+const { secondFixTimeoutS, minAgreementS, positionJumpTimeoutS } = ENGINE_CONFIG.fix;
 
 /** Its fixes are on the engine's clock, which stays continuous when the receiver's jumps. */
 export interface FixFilter {
@@ -80,7 +80,7 @@ export function filterFix(filter: FixFilter, rawFix: Fix, timeMs: number): Filte
 
   const clockJumpMs = measureClockJumpMs(lastFix, candidate.firstFix, timeMs);
   if (clockJumpMs === 0) return resolveContradiction(filter, accepted, candidate);
-  if (calculateSequenceDurationS(candidate) < clockJumpTimeoutS) {
+  if (calculateSequenceDurationS(candidate) < minAgreementS) {
     return { filter: { ...filter, rejected: candidate }, step: null };
   }
   const clockOffsetMs = filter.clockOffsetMs + clockJumpMs;
@@ -122,9 +122,10 @@ function resolveContradiction(
     };
   }
   const { checkpointFix } = filter;
-  const isReachable =
-    checkpointFix === null || isContinuation(checkpointFix, appendFix(null, firstFix), null);
-  return isReachable && durationS > calculateSequenceDurationS(accepted)
+  const isSupported = checkpointFix
+    ? isContinuation(checkpointFix, appendFix(null, firstFix), null)
+    : durationS >= minAgreementS;
+  return isSupported && durationS > calculateSequenceDurationS(accepted)
     ? replaceAccepted(filter, rejected)
     : { filter: { ...filter, rejected }, step: null };
 }

@@ -48,8 +48,10 @@ export function isContinuation(
 ): boolean {
   const { firstFix, lastFix: fix } = candidate;
   if (!isGap(lastFix.timeMs, fix.timeMs)) return isPlausibleStep(lastFix, fix);
-  // A gap that consists of the candidate's own rejected fixes does not explain its offset.
-  if (!isGap(lastFix.timeMs, firstFix.timeMs)) return false;
+  // A gap that consists of the candidate's own rejected fixes explains only a marginal offset.
+  if (!isGap(lastFix.timeMs, firstFix.timeMs)) {
+    return isPlausibleStep(lastFix, firstFix, ENGINE_CONFIG.fix.marginalToleranceFactor);
+  }
   if (!isPossibleStep(lastFix, firstFix)) return false;
   // A fix far ahead, or among outliers, needs a second one that agrees with it.
   return rejected ? isPossibleStep(rejected.lastFix, fix) : !isFartherThanExpected(lastFix, fix);

@@ -47,7 +47,7 @@ export function isFartherThanExpected(from: Fix, to: Fix): boolean {
 }
 
 /** True when the step is possible, has no gap, and agrees with the vehicle's speed and heading. */
-export function isPlausibleStep(from: Fix, to: Fix): boolean {
+export function isPlausibleStep(from: Fix, to: Fix, toleranceFactor: number = 1): boolean {
   if (!isPossibleStep(from, to) || isGap(from.timeMs, to.timeMs)) return false;
   if (from.speedMps === null) return true;
 
@@ -55,7 +55,7 @@ export function isPlausibleStep(from: Fix, to: Fix): boolean {
   const durationS = calculateDurationS(from.timeMs, to.timeMs);
   // With both speeds known, only an acceleration that is then reversed is unaccounted for.
   const accelerationM = (maxAccelerationMps2 * durationS ** 2) / (to.speedMps === null ? 2 : 4);
-  const toleranceM = calculateNoiseToleranceM(from, to) + accelerationM;
+  const toleranceM = (calculateNoiseToleranceM(from, to) + accelerationM) * toleranceFactor;
   const endSpeedMps = to.speedMps ?? from.speedMps;
   return (
     step.distanceM >= Math.min(from.speedMps, endSpeedMps) * durationS - toleranceM &&
