@@ -23,7 +23,7 @@ interface FakeServer {
 /** Starts a stand-in for the sections server on an ephemeral loopback port. */
 export async function startFakeServer(initialPayload: SectionsPayload): Promise<FakeServer> {
   const state = createStore<FakeServerState>(() => ({
-    mode: 'fixedFile',
+    mode: 'validPayload',
     payload: initialPayload,
     requests: [],
   }));

@@ -4,7 +4,7 @@ import type { SectionsPayload } from '@tratta/core';
 const TRICKLE_INTERVAL_MS = 1000;
 const OVERSIZED_PADDING_BYTES = 6_000_000;
 
-interface Exchange {
+interface RequestContext {
   request: IncomingMessage;
   response: ServerResponse;
   payload: SectionsPayload;
@@ -15,7 +15,7 @@ function formatEtag({ version }: SectionsPayload): string {
 }
 
 /** Sends the headers of a 200 response for `json`, and returns its body. */
-function writeJsonHeaders({ response, payload }: Exchange, json: unknown = payload): Buffer {
+function writeJsonHeaders({ response, payload }: RequestContext, json: unknown = payload): Buffer {
   const body = Buffer.from(JSON.stringify(json));
   response.writeHead(200, {
     'Content-Type': 'application/json',
@@ -25,16 +25,16 @@ function writeJsonHeaders({ response, payload }: Exchange, json: unknown = paylo
   return body;
 }
 
-function sendPayload(exchange: Exchange, overrides: object = {}): void {
-  exchange.response.end(writeJsonHeaders(exchange, { ...exchange.payload, ...overrides }));
+function sendPayload(context: RequestContext, overrides: object = {}): void {
+  context.response.end(writeJsonHeaders(context, { ...context.payload, ...overrides }));
 }
 
 export const RESPONSE_HANDLERS = {
   /** The payload, or 304 when `If-None-Match` is its etag. */
-  fixedFile: (exchange) => {
-    const { request, response, payload } = exchange;
+  validPayload: (context) => {
+    const { request, response, payload } = context;
     if (request.headers['if-none-match'] === formatEtag(payload)) response.writeHead(304).end();
-    else sendPayload(exchange);
+    else sendPayload(context);
   },
   notModified: ({ response }) => void response.writeHead(304).end(),
   serverError: ({ response }) => void response.writeHead(500).end('Internal Server Error'),
@@ -43,34 +43,34 @@ export const RESPONSE_HANDLERS = {
     response.writeHead(200, { 'Content-Type': 'text/html' });
     response.end('<!doctype html><title>Wi-Fi</title><h1>Sign in to continue</h1>');
   },
-  truncatedBody: (exchange) => {
-    const body = writeJsonHeaders(exchange);
-    exchange.response.write(body.subarray(0, body.length / 2), () => exchange.response.destroy());
+  truncatedBody: (context) => {
+    const body = writeJsonHeaders(context);
+    context.response.write(body.subarray(0, body.length / 2), () => context.response.destroy());
   },
   /** One byte per interval, so the connection is never idle. */
-  trickle: (exchange) => {
-    const body = writeJsonHeaders(exchange);
+  slowBody: (context) => {
+    const body = writeJsonHeaders(context);
     let sentByteCount = 0;
     const sendNextByte = (): void => {
-      exchange.response.write(body.subarray(sentByteCount, sentByteCount + 1));
+      context.response.write(body.subarray(sentByteCount, sentByteCount + 1));
       sentByteCount += 1;
     };
     const timer = setInterval(sendNextByte, TRICKLE_INTERVAL_MS);
-    exchange.response.on('close', () => clearInterval(timer));
+    context.response.on('close', () => clearInterval(timer));
     sendNextByte();
   },
-  emptyList: (exchange) => sendPayload(exchange, { sections: [] }),
-  invalidSection: (exchange) => {
-    const [firstSection, ...otherSections] = exchange.payload.sections;
-    sendPayload(exchange, { sections: [{ ...firstSection, limitKmh: '130' }, ...otherSections] });
+  emptyList: (context) => sendPayload(context, { sections: [] }),
+  invalidSection: (context) => {
+    const [firstSection, ...otherSections] = context.payload.sections;
+    sendPayload(context, { sections: [{ ...firstSection, limitKmh: '130' }, ...otherSections] });
   },
-  duplicateIds: (exchange) => {
-    const { sections } = exchange.payload;
-    sendPayload(exchange, { sections: [...sections, ...sections] });
+  duplicateIds: (context) => {
+    const { sections } = context.payload;
+    sendPayload(context, { sections: [...sections, ...sections] });
   },
   /** Valid except for its size. */
-  oversizedBody: (exchange) =>
-    sendPayload(exchange, { padding: ' '.repeat(OVERSIZED_PADDING_BYTES) }),
-} satisfies Record<string, (exchange: Exchange) => void>;
+  oversizedBody: (context) =>
+    sendPayload(context, { padding: ' '.repeat(OVERSIZED_PADDING_BYTES) }),
+} satisfies Record<string, (context: RequestContext) => void>;
 
 export type ResponseMode = keyof typeof RESPONSE_HANDLERS;

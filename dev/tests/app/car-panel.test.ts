@@ -1,13 +1,8 @@
 import { getMessages } from '@/i18n/catalog';
-import { launchApp, launchOnboardedApp, setForeground } from '../support/launch-app';
+import { launchApp, launchOnboardedApp, changeLocationAccess } from '../support/launch-app';
 import { createTestSection, FIRST_SECTION } from '../support/test-sections';
 
 const NO_FIGURES = ['—', '—', '—'];
-
-async function changeAccess(app, changes) {
-  app.services.location.setAccess(changes);
-  await setForeground(app, true);
-}
 
 function driveFrom({ vehicle }, startM, endM) {
   vehicle.setDistance(startM);
@@ -99,12 +94,12 @@ const STATES = [
   ],
   [
     'location off',
-    (app) => changeAccess(app, { permission: 'denied' }),
+    (app) => changeLocationAccess(app, { permission: 'denied' }),
     [...NO_FIGURES, 'Location is off · Voice on'],
   ],
   [
     'precise location off',
-    (app) => changeAccess(app, { isPrecise: false }),
+    (app) => changeLocationAccess(app, { isPrecise: false }),
     [...NO_FIGURES, 'Precise location is off · Voice on'],
   ],
   [
@@ -154,14 +149,14 @@ describe.each(STATES)('%s', (_name, reachState, expectedValues) => {
   });
 });
 
-test('without a database the panel says so', async () => {
+test('the status row reports a missing database', async () => {
   expect(getValuesOnConnection(await launchApp())).toEqual([
     ...NO_FIGURES,
     'Sections not downloaded yet · Voice on',
   ]);
 });
 
-test('with a database and an unfinished first run the panel says so', async () => {
+test('the status row reports an unfinished first run', async () => {
   const app = await launchApp();
   await app.runtime.database.updateDatabase();
   expect(getValuesOnConnection(app)).toEqual([...NO_FIGURES, 'Setup not finished · Voice on']);
@@ -174,9 +169,16 @@ test('a consecutive section shows the previous average', async () => {
   expect(getValuesOnConnection(app)[3]).toBe('Limit 110 · Previous average 90 · Voice on');
 });
 
-test('a section with an unverified position says so', async () => {
+test('the status row reports positionUnverified', async () => {
   const sections = [{ ...FIRST_SECTION, positionUnverified: true }];
   const app = await launchOnboardedApp({ sectionsPayload: { version: 1, sections } });
   app.vehicle.driveTo(1000, 90);
   expect(getValuesOnConnection(app)[3]).toContain(getMessages('en').common.positionUnverified);
+});
+
+test('the status row gives the reason for a lowered limit', async () => {
+  const app = await launchOnboardedApp();
+  app.vehicle.driveTo(1000, 90);
+  app.runtime.drive.setRaining(true);
+  expect(getValuesOnConnection(app)[3]).toBe('Limit 110 · Rain or snow · Voice on');
 });

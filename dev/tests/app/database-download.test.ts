@@ -76,7 +76,7 @@ describe('first download', () => {
     expect(state).toMatchObject({ database: null, sync: { status: 'networkFailed' } });
   });
 
-  test.each(['hang', 'trickle'])('fails within 30 s on a %s', async (mode) => {
+  test.each(['hang', 'slowBody'])('fails within 30 s on a %s', async (mode) => {
     jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'setInterval', 'clearInterval'] });
     server.state.setState({ mode });
     const download = runFirstDownload(await launchApp({ apiClient }));

@@ -76,7 +76,7 @@ describe('rapid edits', () => {
     expect(getRecord(await relaunchApp(app)).note).toBe('edit 49');
   });
 
-  test('they are coalesced into one write per file', async () => {
+  test('the edits are coalesced into one write per file', async () => {
     const writeFile = jest.spyOn(app.services.files, 'writeFile');
     await Promise.all(
       ['a', 'ab', 'abc'].map((note) => records.updateRecord(FIRST_SECTION, { note })),

@@ -16,7 +16,7 @@ function startUnfinishedPhrase() {
   vehicle.driveTo(200, 120);
 }
 
-test('acceptance check 9: a muted section has figures and no voice', async () => {
+test('a muted section has figures and no voice', async () => {
   await runtime.records.updateRecord(FIRST_SECTION, { muted: true });
   vehicle.driveTo(6000, 140);
   expect(runtime.drive.getState().snapshot.average.displayedKmh).toBe(140);

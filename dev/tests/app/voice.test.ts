@@ -24,7 +24,7 @@ describe('phrases', () => {
     expect(speech.getSpokenTexts()).toEqual(PHRASES_AT_120_KMH);
   });
 
-  test('they are spoken in the background', async () => {
+  test('the alerts are spoken in the background', async () => {
     await setForeground(app, false);
     vehicle.driveTo(10_500, 120);
     expect(speech.getSpokenTexts()).toEqual(PHRASES_AT_120_KMH);
@@ -108,7 +108,7 @@ describe('phrases', () => {
 });
 
 describe('test phrase', () => {
-  test('it is spoken with voice off', async () => {
+  test('the test phrase is spoken with voice off', async () => {
     await runtime.settings.updateSettings({ voiceOn: false });
     expect(await runtime.speakTestPhrase()).toBe(true);
     expect(speech.getSpokenTexts()).toHaveLength(1);

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { PALETTES } from '@/theme/palettes';
-import { launchOnboardedApp, relaunchApp, setForeground } from '../support/launch-app';
+import { launchOnboardedApp, relaunchApp, changeLocationAccess } from '../support/launch-app';
 import { createTestSection, FIRST_SECTION } from '../support/test-sections';
 import { pressControl, renderApp, renderOnboardedApp, runAndSettle } from './render-app';
 import './setup';
@@ -10,11 +10,6 @@ async function renderDriveAt(distanceM, speedKmh, options = {}) {
   const app = await renderOnboardedApp(options);
   await runAndSettle(() => app.vehicle.driveTo(distanceM, speedKmh));
   return app;
-}
-
-async function changeAccess(app, access) {
-  app.services.location.setAccess(access);
-  await runAndSettle(() => setForeground(app, true));
 }
 
 describe('before a section', () => {
@@ -199,13 +194,14 @@ describe('monitoring', () => {
     [{ isPrecise: false }, 'Precise location is off'],
     [{ permission: 'whileInUse' }, 'Tracking stops in the background'],
   ])('access %j shows "%s"', async (access, expectedText) => {
-    await changeAccess(await renderOnboardedApp(), access);
+    const app = await renderOnboardedApp();
+    await runAndSettle(() => changeLocationAccess(app, access));
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test('Open Settings opens the system settings', async () => {
     const app = await renderOnboardedApp();
-    await changeAccess(app, { permission: 'denied' });
+    await runAndSettle(() => changeLocationAccess(app, { permission: 'denied' }));
     await pressControl('Open Settings');
     expect(app.services.location.state.getState().openSettingsCount).toBe(1);
   });

@@ -51,3 +51,9 @@ export async function setForeground({ services }: TestApp, isForeground: boolean
   services.lifecycle.setForeground(isForeground);
   await flushPromises();
 }
+
+/** Changes the access in the system settings, and returns to the app. */
+export async function changeLocationAccess(app: TestApp, changes): Promise<void> {
+  app.services.location.setAccess(changes);
+  await setForeground(app, true);
+}

@@ -8,7 +8,7 @@ import {
 import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
 import type { CarDisplayService, CarPanel, CarPanelRow, Unsubscribe } from '../app-services';
-import { ignoreError } from './ignore-error';
+import { ignoreError } from '../ignore-error';
 
 const CARPLAY_REFRESH_INTERVAL_MS = 10_000;
 const ANDROID_AUTO_REFRESH_INTERVAL_MS = 1_000;

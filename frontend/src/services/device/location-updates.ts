@@ -3,7 +3,7 @@ import * as Location from 'expo-location';
 import { AppState, Platform } from 'react-native';
 import { LocationTaskCleanup } from '../../../modules/location-task-cleanup';
 import type { LocationService, LocationUpdateOptions } from '../app-services';
-import { ignoreError } from './ignore-error';
+import { ignoreError } from '../ignore-error';
 import { convertLocationsToFixes } from './location-fixes';
 import {
   SAMPLING_OPTIONS,

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import * as Brightness from 'expo-brightness';
 import { AppState, Platform } from 'react-native';
 import type { ScreenService } from '../app-services';
-import { ignoreError } from './ignore-error';
+import { ignoreError } from '../ignore-error';
 
 const MAX_BRIGHTNESS = 1;
 

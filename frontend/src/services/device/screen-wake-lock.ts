@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import type { ScreenService } from '../app-services';
-import { ignoreError } from './ignore-error';
+import { ignoreError } from '../ignore-error';
 
 export function createWakeLockControl(): Pick<ScreenService, 'acquireWakeLock'> {
   const mutex = new Mutex();

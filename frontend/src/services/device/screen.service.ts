@@ -3,7 +3,7 @@ import * as SystemUI from 'expo-system-ui';
 import { Appearance } from 'react-native';
 import { PALETTES } from '@/theme/palettes';
 import type { ScreenService } from '../app-services';
-import { ignoreError } from './ignore-error';
+import { ignoreError } from '../ignore-error';
 import { createBrightnessControl } from './screen-brightness';
 import { createWakeLockControl } from './screen-wake-lock';
 

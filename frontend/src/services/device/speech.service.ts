@@ -4,7 +4,7 @@ import type { Language } from '@/i18n/language';
 import { AudioFocus } from '../../../modules/audio-focus';
 import { BackgroundTimer } from '../../../modules/background-timer';
 import type { SpeechService } from '../app-services';
-import { ignoreError } from './ignore-error';
+import { ignoreError } from '../ignore-error';
 import { getVoiceOptions } from './speech-voice';
 
 /** A Bluetooth route needs this long to open, or it truncates the first word. */

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { AppServices, LocationAccess } from '@/services/app-services';
+import { ignoreError } from '@/services/ignore-error';
 import type { LocationAccessStore } from '../types/drive.types';
 
 const UNKNOWN_ACCESS: LocationAccess = {
@@ -43,6 +44,6 @@ export async function createLocationAccessStore({
       location.requestForegroundPermission().then(refreshAccess, refreshAccess),
     requestBackgroundPermission: () =>
       location.requestBackgroundPermission().then(refreshAccess, refreshAccess),
-    openSystemSettings: () => location.openSystemSettings().catch(() => undefined),
+    openSystemSettings: () => location.openSystemSettings().catch(ignoreError),
   };
 }

@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Language } from '@/i18n/language';
 import { notificationMessages } from '@/i18n/messages/notification.messages';
 import type { AppServices, LocationUpdateOptions } from '@/services/app-services';
+import { ignoreError } from '@/services/ignore-error';
 
 type LocationMode = LocationUpdateOptions['mode'];
 
@@ -66,7 +67,7 @@ export function createLocationSubscription(
     request = nextRequest;
     if (request) return restartUpdates();
     activeOptions = null;
-    location.stopUpdates().catch(() => undefined);
+    location.stopUpdates().catch(ignoreError);
   }
 
   lifecycle.subscribeToForeground((isForeground) => {

@@ -5,13 +5,13 @@ interface MonitoringConditions {
   isFirstRunFinished: boolean;
   access: LocationAccess;
   /** Why monitoring was stopped although location is available, or `null`. */
-  stopReason: StopReason | null;
+  stopReason: RequestedStopReason | null;
   /** True in the foreground, and while a car is connected. */
   isInUse: boolean;
   hasBackgroundSubscription: boolean;
 }
 
-export type StopReason = Extract<MonitoringStatus, 'paused' | 'stoppedAtStandstill'>;
+export type RequestedStopReason = Extract<MonitoringStatus, 'paused' | 'stoppedAtStandstill'>;
 
 export function resolveMonitoringStatus(conditions: MonitoringConditions): MonitoringStatus {
   const { permission, isPrecise, areServicesEnabled } = conditions.access;

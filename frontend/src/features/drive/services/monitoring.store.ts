@@ -10,7 +10,11 @@ import type { DriveController } from './drive.store';
 import type { LocationAccessController } from './location-access.store';
 import { createLocationSubscription } from './location-subscription';
 import { createLocationWatchdog } from './location-watchdog';
-import { isBlockedByAccess, resolveMonitoringStatus, type StopReason } from './monitoring-status';
+import {
+  isBlockedByAccess,
+  resolveMonitoringStatus,
+  type RequestedStopReason,
+} from './monitoring-status';
 
 const STANDSTILL_SPEED_KMH = 20;
 /** Monitoring cannot restart from the background, so this must outlast a traffic jam or a meal. */
@@ -44,7 +48,7 @@ export function createMonitoringStore(
   const watchdog = createLocationWatchdog(clock, locationAccess, subscription);
   const ticks = createTickSubscription(clock, handleTick);
   const standstillStopwatch = createStopwatch(clock);
-  let stopReason: StopReason | null = null;
+  let stopReason: RequestedStopReason | null = null;
 
   function isInUse(): boolean {
     return lifecycle.isForeground() || carConnection.getState().isConnected;
@@ -70,7 +74,7 @@ export function createMonitoringStore(
     if (status !== 'active') drive.stopDrive(status);
   }
 
-  function setStopReason(reason: StopReason | null): void {
+  function setStopReason(reason: RequestedStopReason | null): void {
     stopReason = reason;
     updateStatus();
   }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from '@/services/app-services';
+import { ignoreError } from '@/services/ignore-error';
 import { parseJson } from '@/storage/parse-json';
 
 const STORAGE_KEY = 'tratta.sync';
@@ -24,5 +25,5 @@ export async function readSyncTimes(keyValues: KeyValueStorage): Promise<SyncTim
 /** Never rejects: a failed write only causes one early refresh after a restart. */
 export async function writeSyncTimes(keyValues: KeyValueStorage, times: SyncTimes): Promise<void> {
   const content = JSON.stringify({ formatVersion: FORMAT_VERSION, ...times });
-  await keyValues.setItem(STORAGE_KEY, content).catch(() => undefined);
+  await keyValues.setItem(STORAGE_KEY, content).catch(ignoreError);
 }

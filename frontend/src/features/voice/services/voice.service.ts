@@ -5,6 +5,7 @@ import type { LanguageStore, SettingsStore } from '@/features/settings/types/set
 import type { Language } from '@/i18n/language';
 import { voiceMessages } from '@/i18n/messages/voice.messages';
 import type { SpeechService } from '@/services/app-services';
+import { ignoreError } from '@/services/ignore-error';
 import { formatPhrase } from './format-phrase';
 
 interface VoiceDependencies {
@@ -30,7 +31,7 @@ export function startVoiceAlerts(speech: SpeechService, stores: VoiceDependencie
     if (phrase === null || event.isStale || isMuted(event)) return;
     queuedEvents.add(event);
     // A failed phrase is not retried: its figures would be out of date.
-    await speech.speakText(phrase, language).catch(() => undefined);
+    await speech.speakText(phrase, language).catch(ignoreError);
     queuedEvents.delete(event);
   }
 
