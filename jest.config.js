@@ -31,6 +31,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core free, which on two cores means no parallel run.
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     createNodeProject('core', ['<rootDir>/core/tests/**/*.test.ts']),
