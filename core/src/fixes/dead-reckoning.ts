@@ -1,10 +1,10 @@
 import { ENGINE_CONFIG } from '../config';
 import { calculateDurationS } from '../figures/units';
-import { calculateDeviationDeg, translatePosition } from '../geometry/planar';
+import { calculateDeviationDeg, measureDisplacement, translatePosition } from '../geometry/planar';
 import type { Fix, Position } from './fix';
 
 /** Returns the position at the time of `fix`, from `lastFix` and their mean speed and heading. */
-export function predictPosition(lastFix: Fix, fix: Fix): Position {
+function predictPosition(lastFix: Fix, fix: Fix): Position {
   const lastSpeedMps = lastFix.speedMps ?? 0;
   const meanSpeedMps = (lastSpeedMps + (fix.speedMps ?? lastSpeedMps)) / 2;
   const headingDeg = fix.headingDeg ?? lastFix.headingDeg ?? 0;
@@ -12,6 +12,10 @@ export function predictPosition(lastFix: Fix, fix: Fix): Position {
     distanceM: meanSpeedMps * calculateDurationS(lastFix.timeMs, fix.timeMs),
     bearingDeg: headingDeg + calculateDeviationDeg(lastFix.headingDeg, headingDeg) / 2,
   });
+}
+
+export function measureDeadReckoningOffsetM(lastFix: Fix, fix: Fix): number {
+  return measureDisplacement(predictPosition(lastFix, fix), fix).distanceM;
 }
 
 /**

@@ -3,7 +3,12 @@ import { calculateDurationS } from '../figures/units';
 import type { Fix } from './fix';
 import { isGap } from './gps-gap';
 import { deriveMotion } from './motion';
-import { isFartherThanExpected, isPlausibleStep, isPossibleStep } from './plausibility';
+import {
+  isFartherThanExpected,
+  isMarginalStep,
+  isPlausibleStep,
+  isPossibleStep,
+} from './plausibility';
 
 /** Consecutive fixes, each a plausible step from the one before it. */
 export interface FixSequence {
@@ -49,9 +54,7 @@ export function isContinuation(
   const { firstFix, lastFix: fix } = candidate;
   if (!isGap(lastFix.timeMs, fix.timeMs)) return isPlausibleStep(lastFix, fix);
   // A gap that consists of the candidate's own rejected fixes explains only a marginal offset.
-  if (!isGap(lastFix.timeMs, firstFix.timeMs)) {
-    return isPlausibleStep(lastFix, firstFix, ENGINE_CONFIG.fix.marginalToleranceFactor);
-  }
+  if (!isGap(lastFix.timeMs, firstFix.timeMs)) return isMarginalStep(lastFix, firstFix);
   if (!isPossibleStep(lastFix, firstFix)) return false;
   // A fix far ahead, or among outliers, needs a second one that agrees with it.
   return rejected ? isPossibleStep(rejected.lastFix, fix) : !isFartherThanExpected(lastFix, fix);

@@ -7,6 +7,7 @@ import {
   RADIANS_PER_DEGREE,
   type Displacement,
 } from '../geometry/planar';
+import { measureDeadReckoningOffsetM } from './dead-reckoning';
 import type { Fix } from './fix';
 import { isGap } from './gps-gap';
 import { isAboveEntrySpeed } from './motion';
@@ -47,21 +48,32 @@ export function isFartherThanExpected(from: Fix, to: Fix): boolean {
 }
 
 /** True when the step is possible, has no gap, and agrees with the vehicle's speed and heading. */
-export function isPlausibleStep(from: Fix, to: Fix, toleranceFactor: number = 1): boolean {
+export function isPlausibleStep(from: Fix, to: Fix): boolean {
   if (!isPossibleStep(from, to) || isGap(from.timeMs, to.timeMs)) return false;
   if (from.speedMps === null) return true;
 
   const step = measureDisplacement(from, to);
   const durationS = calculateDurationS(from.timeMs, to.timeMs);
-  // With both speeds known, only an acceleration that is then reversed is unaccounted for.
-  const accelerationM = (maxAccelerationMps2 * durationS ** 2) / (to.speedMps === null ? 2 : 4);
-  const toleranceM = (calculateNoiseToleranceM(from, to) + accelerationM) * toleranceFactor;
+  const toleranceM = calculateStepToleranceM(from, to);
   const endSpeedMps = to.speedMps ?? from.speedMps;
   return (
     step.distanceM >= Math.min(from.speedMps, endSpeedMps) * durationS - toleranceM &&
     step.distanceM <= Math.max(from.speedMps, endSpeedMps) * durationS + toleranceM &&
     isAlongHeadings(from, to, step, toleranceM)
   );
+}
+
+/** True when `to` is close enough to its dead-reckoned position to be real, although implausible. */
+export function isMarginalStep(from: Fix, to: Fix): boolean {
+  const offsetM = measureDeadReckoningOffsetM(from, to);
+  return offsetM <= calculateStepToleranceM(from, to) * ENGINE_CONFIG.fix.marginalToleranceFactor;
+}
+
+function calculateStepToleranceM(from: Fix, to: Fix): number {
+  const durationS = calculateDurationS(from.timeMs, to.timeMs);
+  // With both speeds known, only an acceleration that is then reversed is unaccounted for.
+  const accelerationM = (maxAccelerationMps2 * durationS ** 2) / (to.speedMps === null ? 2 : 4);
+  return calculateNoiseToleranceM(from, to) + accelerationM;
 }
 
 /** True when the bearing of `step` lies between the two headings, to within `toleranceM`. */

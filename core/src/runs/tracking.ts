@@ -2,10 +2,9 @@ import { ENGINE_CONFIG } from '../config';
 import type { EngineContext } from '../engine/engine.types';
 import type { RunEvent } from '../engine/run-event.types';
 import { calculateDurationS, convertMpsToKmh } from '../figures/units';
-import { predictPosition } from '../fixes/dead-reckoning';
+import { measureDeadReckoningOffsetM } from '../fixes/dead-reckoning';
 import type { Fix } from '../fixes/fix';
 import type { FixStep } from '../fixes/fix-filter';
-import { measureDisplacement } from '../geometry/planar';
 import { UNKNOWN_CARRIAGEWAY, updateCarriageway } from './carriageway';
 import { advanceRun } from './run';
 import type { Run, Tracking, TrackingHistory, Upcoming } from './run.types';
@@ -56,7 +55,7 @@ function applyPositionJump(
   context: EngineContext,
 ): TrackingUpdate {
   const { run } = tracking;
-  const jumpM = measureDisplacement(predictPosition(step.previousFix, jumpFix), jumpFix).distanceM;
+  const jumpM = measureDeadReckoningOffsetM(step.previousFix, jumpFix);
   if (run && isTolerableJump(run, jumpM, step.fix.timeMs)) {
     // If the fix is off the route, the vehicle has been off it since the jump.
     const offRouteRun = { ...run, offRouteSinceMs: jumpFix.timeMs };
