@@ -43,6 +43,7 @@ export function calculateMaxTurnDeg(position: Position, gantry: Gantry): number 
 /** True when a motorway can lead from `position`, at most `maxAlongM` past `gantry`, through it. */
 export function isBeforeGantry(gantry: Gantry, position: Position, maxAlongM: number): boolean {
   const { alongM, lateralM } = measureGantryOffset(gantry, position);
+  if (alongM > 0 && Math.hypot(alongM, lateralM) > Math.max(maxAlongM, radiusM)) return false;
   return alongM <= maxAlongM && lateralM <= radiusM + calculateCurveAllowanceM(alongM);
 }
 
