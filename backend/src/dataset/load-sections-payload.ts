@@ -1,5 +1,6 @@
 import {
   calculatePathLengthM,
+  MAX_PAYLOAD_SIZE_BYTES,
   sectionsPayloadSchema,
   type Section,
   type SectionsPayload,
@@ -12,8 +13,6 @@ import { convertToSectionPath, type PathFeature } from '../paths/path-feature';
 import { DEFAULT_DATA_DIRECTORY, readCatalog, readManifest, readPathFeatures } from './data-files';
 import { findDatasetErrors } from './validate-dataset';
 
-/** The app discards a larger response. */
-const MAX_PAYLOAD_SIZE_BYTES = 5_000_000;
 const MAX_RANGE_TO_PATH_LENGTH_RATIO = 1.03;
 
 /** Builds the body of `GET /sections`, or throws an `InputError` that lists each invalid row. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { isValidPosition, MAX_LATITUDE_DEG, MAX_LONGITUDE_DEG } from '../geometry/coordinates';
 
+export const MAX_PAYLOAD_SIZE_BYTES = 5_000_000;
 const MAX_SECTION_COUNT = 5000;
 
 const latitudeSchema = z.number().min(-MAX_LATITUDE_DEG).max(MAX_LATITUDE_DEG);

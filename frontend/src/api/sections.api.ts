@@ -1,8 +1,7 @@
-import { sectionsPayloadSchema, type SectionsPayload } from '@tratta/core';
+import { MAX_PAYLOAD_SIZE_BYTES, sectionsPayloadSchema, type SectionsPayload } from '@tratta/core';
 import type { AxiosInstance } from 'axios';
 
 const REQUEST_DEADLINE_MS = 25_000;
-const MAX_BODY_BYTES = 5_000_000;
 
 export type SectionsResponse =
   { status: 'notModified' } | { status: 'modified'; payload: SectionsPayload; etag: string };
@@ -15,8 +14,10 @@ interface SectionsRequest {
 }
 
 function parsePayload(body: ArrayBuffer): SectionsPayload {
-  if (body.byteLength > MAX_BODY_BYTES) {
-    throw new Error(`body must be at most ${MAX_BODY_BYTES} bytes, received ${body.byteLength}`);
+  if (body.byteLength > MAX_PAYLOAD_SIZE_BYTES) {
+    throw new Error(
+      `body must be at most ${MAX_PAYLOAD_SIZE_BYTES} bytes, received ${body.byteLength}`,
+    );
   }
   const payload = sectionsPayloadSchema.parse(JSON.parse(new TextDecoder().decode(body)));
   // Records, list rows and the engine's event log are all keyed by id.
@@ -43,7 +44,7 @@ export async function fetchSections(
       signal: controller.signal,
       validateStatus: (status) => status === 200 || (status === 304 && etag !== ''),
       onDownloadProgress: ({ loaded, progress }) => {
-        if (loaded > MAX_BODY_BYTES) controller.abort();
+        if (loaded > MAX_PAYLOAD_SIZE_BYTES) controller.abort();
         else onProgress(progress ?? null);
       },
     });

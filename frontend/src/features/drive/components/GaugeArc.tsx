@@ -1,3 +1,4 @@
+import { clampValue } from '@tratta/core';
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { usePalette } from '@/theme/theme.context';
@@ -18,7 +19,7 @@ function calculateFraction(speedKmh: number, { isAverage, limitKmh }: PrimaryRea
     isAverage && limitKmh !== null
       ? [limitKmh - AVERAGE_RANGE_KMH.belowLimit, limitKmh + AVERAGE_RANGE_KMH.aboveLimit]
       : [0, MAX_CURRENT_SPEED_KMH];
-  return Math.min(1, Math.max(0, (speedKmh - minKmh) / (maxKmh - minKmh)));
+  return clampValue((speedKmh - minKmh) / (maxKmh - minKmh), 0, 1);
 }
 
 function formatPoint(fraction: number, radius: number): string {

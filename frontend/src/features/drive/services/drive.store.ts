@@ -1,4 +1,10 @@
-import { createSectionIndex, type EngineContext, type Fix, type RunEvent } from '@tratta/core';
+import {
+  createSectionIndex,
+  sanitizeFix,
+  type EngineContext,
+  type Fix,
+  type RunEvent,
+} from '@tratta/core';
 import { createStore } from 'zustand/vanilla';
 import type { DatabaseStore } from '@/features/sections/types/database.types';
 import type { SettingsStore } from '@/features/settings/types/settings.types';
@@ -7,7 +13,6 @@ import { createStopwatch } from '@/state/stopwatch';
 import type { DriveState, DriveStore, MonitoringStatus } from '../types/drive.types';
 import { createEngineSession } from './engine-session';
 import { isBlockedByAccess } from './monitoring-status';
-import { isUsableFix } from './usable-fix';
 
 /** A shorter suspension is a GPS gap, so a switch to another app keeps the run and the rain limit. */
 const MAX_SUSPENSION_MS = 15 * 60 * 1000;
@@ -52,7 +57,7 @@ export function createDriveStore(
 
   function processFixes(fixes: Fix[]): void {
     // A coarse network fix carries the phone's time, and an invalid one would move the sunset.
-    const usableFixes = fixes.filter(isUsableFix);
+    const usableFixes = fixes.filter((fix) => sanitizeFix(fix) !== null);
     const lastFix = usableFixes.at(-1);
     if (lastFix) position = { lat: lastFix.lat, lon: lastFix.lon };
     publishState(session.processFixes(usableFixes));

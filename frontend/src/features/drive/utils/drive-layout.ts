@@ -1,3 +1,4 @@
+import { clampValue } from '@tratta/core';
 import type { Size } from '@/hooks/use-measured-size';
 import { SPACING } from '@/theme/tokens';
 
@@ -28,9 +29,10 @@ export interface DriveLayout {
 export function calculateDriveLayout({ width, height }: Size): DriveLayout {
   const isLandscape = width > height;
   const reference = isLandscape ? LANDSCAPE_REFERENCE_SIZE : PORTRAIT_REFERENCE_SIZE;
-  const scale = Math.max(
+  const scale = clampValue(
+    Math.min(width / reference.width, height / reference.height),
     MIN_SCALE,
-    Math.min(width / reference.width, height / reference.height, MAX_SCALE),
+    MAX_SCALE,
   );
 
   return {

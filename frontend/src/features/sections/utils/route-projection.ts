@@ -1,8 +1,7 @@
-import type { Section } from '@tratta/core';
+import { calculatePlaneScale, type Section } from '@tratta/core';
 import { getBounds } from 'geolib';
 import type { Size } from '@/hooks/use-measured-size';
 
-const METRES_PER_LATITUDE_DEGREE = 111_195;
 const SCALE_BAR_STEPS_KM = [50, 20, 10, 5, 2, 1, 0.5, 0.2];
 const MIN_SCALE_BAR_KM = 0.1;
 const MAX_SCALE_BAR_WIDTH = 80;
@@ -30,13 +29,12 @@ export function createRouteProjection(section: Section, size: Size): RouteProjec
   );
   const centerLat = (minLat + maxLat) / 2;
   const centerLon = (minLng + maxLng) / 2;
-  const metresPerLongitudeDegree =
-    METRES_PER_LATITUDE_DEGREE * Math.cos((centerLat * Math.PI) / 180);
+  const { mPerDegreeLat, mPerDegreeLon } = calculatePlaneScale(centerLat);
 
   const innerHeight = size.height - PADDING.top - PADDING.bottom;
   const pointsPerMetre = Math.min(
-    (size.width - 2 * PADDING.horizontal) / ((maxLng - minLng) * metresPerLongitudeDegree),
-    innerHeight / ((maxLat - minLat) * METRES_PER_LATITUDE_DEGREE),
+    (size.width - 2 * PADDING.horizontal) / ((maxLng - minLng) * mPerDegreeLon),
+    innerHeight / ((maxLat - minLat) * mPerDegreeLat),
   );
   if (!Number.isFinite(pointsPerMetre)) return null;
 
@@ -44,11 +42,8 @@ export function createRouteProjection(section: Section, size: Size): RouteProjec
     SCALE_BAR_STEPS_KM.find((km) => km * 1000 * pointsPerMetre <= MAX_SCALE_BAR_WIDTH) ??
     MIN_SCALE_BAR_KM;
   const projectVertex = ([lat, lon]: [number, number]): Point => ({
-    x: size.width / 2 + (lon - centerLon) * metresPerLongitudeDegree * pointsPerMetre,
-    y:
-      PADDING.top +
-      innerHeight / 2 -
-      (lat - centerLat) * METRES_PER_LATITUDE_DEGREE * pointsPerMetre,
+    x: size.width / 2 + (lon - centerLon) * mPerDegreeLon * pointsPerMetre,
+    y: PADDING.top + innerHeight / 2 - (lat - centerLat) * mPerDegreeLat * pointsPerMetre,
   });
 
   return {
