@@ -13,7 +13,7 @@ function selectHudSnapshot(snapshot: DriveSnapshot): DriveSnapshot {
   return { ...snapshot, state: 'exited', result, upcoming: null };
 }
 
-/** The HUD has no notices, so a figure that is not live loses its colour and its label says why. */
+/** The HUD has no notices, so the label reports stopped monitoring or a missing GPS signal. */
 export function useHudReading(): PrimaryReading {
   const { drive } = useI18n().messages;
   const reading = useSnapshot((snapshot) =>
@@ -25,7 +25,6 @@ export function useHudReading(): PrimaryReading {
   const createWarning = (label: string): PrimaryReading => ({
     ...reading,
     label,
-    tone: 'neutral',
     statusIcon: 'warning-outline',
   });
   if (stopReason) return createWarning(drive.notMonitoring);

@@ -35,7 +35,7 @@ export function createSearchEntries(
   return entries;
 }
 
-/** Tries the most specific reading of `query` first, so that "milano" does not list the whole A1. */
+/** Matches `query` against the most specific field first, so that "milano" does not list the whole A1. */
 function findMatches(entries: readonly SearchEntry[], query: string): SearchEntry[] {
   // "a 14" and "A-14" are the road code "a14".
   const words = normalizeText(query)
