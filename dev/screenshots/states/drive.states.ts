@@ -21,6 +21,9 @@ const LONG_NAME_SECTION_ID = 'a1-south-717450';
 /** San Stino di Livenza → San Donà di Piave: the longest title, with unverified gantries. */
 const UNVERIFIED_SECTION_ID = 'a4-venezia-trieste-west-440876';
 
+/** Busalla → Ronco Scrivia, whose path is shorter than its km posts. */
+const UNCERTAIN_LENGTH_SECTION_ID = 'a7-north-114140';
+
 /** Every optional line of Drive at once. */
 const ALL_DETAILS_STEPS = [
   updateRecord(
@@ -177,6 +180,11 @@ export const DRIVE_STATES = defineStates(
       steps: [...ALL_DETAILS_STEPS, driveToFraction(0.3)],
       expectedText: ({ common }) => common.positionUnverified,
       variants: ALL_VARIANTS,
+    },
+    {
+      name: 'length-uncertain',
+      steps: [startDrive({}, UNCERTAIN_LENGTH_SECTION_ID), driveToFraction(0.3)],
+      expectedText: ({ common }) => common.lengthUncertain,
     },
     {
       name: 'location-off',

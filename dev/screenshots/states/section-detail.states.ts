@@ -23,6 +23,11 @@ export const SECTION_DETAIL_STATES = defineStates(
       variants: ALL_VARIANTS,
     },
     {
+      name: 'length-uncertain',
+      steps: openSection('Busalla → Ronco Scrivia'),
+      expectedText: ({ common }) => common.lengthUncertainDetail,
+    },
+    {
       name: 'long-name',
       steps: openSection('Foggia Zona Industriale → Cerignola Est'),
       expectedText: ({ sections }) => sections.timeAtLimit,
